@@ -1,0 +1,113 @@
+from itertools import chain
+from typing import Any
+
+import numpy as np
+from marshmallow import Schema, ValidationError, fields, post_load
+
+from longway.routing.errors import ErrorCode
+from longway.routing.limits import MAX_AVOID_POINT_COUNT, MAX_DISTANCE_M
+from longway.routing.types import Floats, Maneuver, RouteRequest
+
+POSITION_SCHEMA = {"type": "array", "items": {"type": "number"}, "minItems": 2, "maxItems": 2}
+MAX_POSITION_DEG = np.array([180.0, 90.0])
+
+
+def parse_positions(values: list[object]) -> Floats:
+    """Validate all positions at once: a nested field per number costs more than the route."""
+    pairs = [value for value in values if isinstance(value, list) and len(value) == 2]
+    numbers = list(chain.from_iterable(pairs))
+    if len(pairs) != len(values) or not set(map(type, numbers)) <= {int, float}:
+        raise ValidationError("A position must be two numbers, [longitude, latitude].")
+    positions = np.array(numbers, dtype=np.float64).reshape(-1, 2)
+    if not (np.abs(positions) <= MAX_POSITION_DEG).all():
+        raise ValidationError("Longitude must be from -180 to 180 and latitude from -90 to 90.")
+    return positions
+
+
+class Position(fields.Field[Floats]):
+    def __init__(self, description: str, **kwargs: Any) -> None:
+        super().__init__(metadata={**POSITION_SCHEMA, "description": description}, **kwargs)
+
+    def _deserialize(self, value: object, *args: object, **kwargs: object) -> Floats:
+        return parse_positions([value]).reshape(2)
+
+
+class Line(fields.Field[Floats]):
+    def _deserialize(self, value: object, *args: object, **kwargs: object) -> Floats:
+        if not isinstance(value, list) or len(value) > MAX_AVOID_POINT_COUNT:
+            raise ValidationError(f"Must be a list of at most {MAX_AVOID_POINT_COUNT} positions.")
+        return parse_positions(value)
+
+
+class RouteRequestSchema(Schema):
+    start = Position("Start, as [longitude, latitude].", data_key="from", required=True)
+    end = Position("End, as [longitude, latitude].", data_key="to", required=True)
+    via = Position("A point to pass. With `avoid` it only pulls the route to its side.")
+    avoid = Line(
+        metadata={
+            "type": "array",
+            "items": POSITION_SCHEMA,
+            "maxItems": MAX_AVOID_POINT_COUNT,
+            "description": (
+                f"A line of at most {MAX_DISTANCE_M} m to stay away from. Streets within 20 m "
+                "of it cost about four times as much; they are not forbidden."
+            ),
+        }
+    )
+
+    @post_load
+    def create_request(self, data: dict[str, Floats], **kwargs: object) -> RouteRequest:
+        return RouteRequest(**data)
+
+
+class RouteStepSchema(Schema):
+    instruction = fields.String(
+        required=True, metadata={"description": "English, without distances or a full stop."}
+    )
+    distance_m = fields.Float(
+        data_key="distanceM",
+        required=True,
+        metadata={"description": "Length from `fromIndex` to the next step."},
+    )
+    from_index = fields.Integer(
+        data_key="fromIndex",
+        required=True,
+        metadata={"description": "Index in `geometry` of the vertex where the step begins."},
+    )
+    maneuver = fields.Enum(Maneuver, by_value=fields.String, required=True)
+
+
+class RouteSchema(Schema):
+    geometry = Line(required=True, metadata={"type": "array", "items": POSITION_SCHEMA})
+    distance_m = fields.Float(data_key="distanceM", required=True)
+    duration_s = fields.Integer(
+        data_key="durationS", required=True, metadata={"description": "At 5 km/h."}
+    )
+    steps = fields.List(
+        fields.Nested(RouteStepSchema),
+        required=True,
+        metadata={"description": "The first step is `depart` and the last is `arrive`."},
+    )
+
+
+class RouteResponseSchema(RouteSchema):
+    alternatives = fields.List(
+        fields.Nested(RouteSchema),
+        required=True,
+        metadata={
+            "description": (
+                "With `via` and `avoid`: up to 12 more routes between the same ends, from the "
+                "shortest to about 2.5 times the length of `avoid`. Otherwise empty."
+            )
+        },
+    )
+
+
+class HealthSchema(Schema):
+    status = fields.String(required=True, metadata={"enum": ["ok"]})
+
+
+class ApiErrorSchema(Schema):
+    code = fields.Enum(ErrorCode, by_value=fields.String, required=True)
+    message = fields.String(required=True)
+    field = fields.String(metadata={"description": "The request field at fault, if one is."})

@@ -1,0 +1,49 @@
+from flask import Response, jsonify
+from flask_smorest import Blueprint
+
+from longway.api.schemas import (
+    ApiErrorSchema,
+    HealthSchema,
+    RouteRequestSchema,
+    RouteResponseSchema,
+)
+from longway.routing.limits import (
+    MAX_BODY_BYTES,
+    MAX_DISTANCE_M,
+    MAX_START_SNAP_DISTANCE_M,
+    MAX_TARGET_SNAP_DISTANCE_M,
+)
+from longway.routing.types import RouteRequest
+
+blueprint = Blueprint("routing", __name__, description="Walking routes")
+
+ROUTE_LIMITS = (
+    f"The straight line from `from` through `via` to `to` may be {MAX_DISTANCE_M} m long. "
+    f"`from` snaps to a street within {MAX_START_SNAP_DISTANCE_M} m, and `to` and `via` to one "
+    f"within {MAX_TARGET_SNAP_DISTANCE_M} m. The body may be {MAX_BODY_BYTES} bytes."
+)
+UNAVAILABLE = "The database is down or holds no streets."
+
+
+@blueprint.post("/route")
+@blueprint.doc(operationId="createRoute", description=ROUTE_LIMITS)
+@blueprint.arguments(RouteRequestSchema)
+@blueprint.response(200, RouteResponseSchema)
+@blueprint.alt_response(413, schema=ApiErrorSchema, description="The body is too large.")
+@blueprint.alt_response(422, schema=ApiErrorSchema, description="Invalid request, or no route.")
+@blueprint.alt_response(503, schema=ApiErrorSchema, description=UNAVAILABLE)
+def create_route(route_request: RouteRequest) -> Response:
+    """Compute a walking route"""
+    route, *alternatives = find_routes(route_request, get_graph_cache())
+    # A Response bypasses the schema's dump, which would take longer than the search.
+    return jsonify({**route, "alternatives": alternatives})
+
+
+@blueprint.get("/health")
+@blueprint.doc(operationId="getHealth")
+@blueprint.response(200, HealthSchema)
+@blueprint.alt_response(503, schema=ApiErrorSchema, description=UNAVAILABLE)
+def get_health() -> dict[str, str]:
+    """Report whether streets can be served"""
+    get_graph_cache().refresh_regions()
+    return {"status": "ok"}
