@@ -21,3 +21,33 @@ export function getHomePoint({ homeLon, homeLat }: { homeLon: number; homeLat: n
 export function getDestination(walk: { destLon: number; destLat: number }): LonLat {
   return [walk.destLon, walk.destLat];
 }
+
+/** The midpoints of the equal parts, each at most `maxSpacingM` long, into which `line` divides. */
+export function resampleLine(line: LonLat[], maxSpacingM: number): LonLat[] {
+  if (line.length < 2) {
+    return [];
+  }
+  const ruler = createRuler(line[0]);
+  const lengthM = ruler.lineDistance(line);
+  const spacingM = lengthM / Math.ceil(lengthM / maxSpacingM);
+  const samples: LonLat[] = [];
+  let offsetM = spacingM / 2;
+  for (let index = 1; index < line.length; index++) {
+    const from = line[index - 1];
+    const to = line[index];
+    const segmentM = ruler.distance(from, to);
+    for (; offsetM < segmentM; offsetM += spacingM) {
+      const fraction = offsetM / segmentM;
+      samples.push([
+        from[0] + (to[0] - from[0]) * fraction,
+        from[1] + (to[1] - from[1]) * fraction,
+      ]);
+    }
+    offsetM -= segmentM;
+  }
+  return samples;
+}
+
+export function measureLengthM(line: LonLat[]): number {
+  return line.length < 2 ? 0 : createRuler(line[0]).lineDistance(line);
+}
