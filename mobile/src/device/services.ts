@@ -29,6 +29,8 @@ export interface Services {
   map: MapComponents;
   router: RoutingClient;
   openDatabase(): Promise<SqlDatabase>;
+  /** A React hook for the Dynamic Type multiplier; 1 is the default text size. */
+  useFontScale(): number;
   /** A uniform value in [0, 1). */
   random(): number;
 }

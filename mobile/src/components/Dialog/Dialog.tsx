@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { RADII, SPACING } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { Title } from '../Title';
+
+interface DialogProps {
+  isVisible: boolean;
+  title: string;
+  punctuation?: '.' | '?';
+  message?: string;
+  children?: ReactNode;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function Dialog({
+  isVisible,
+  title,
+  punctuation = '?',
+  message,
+  children,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+}: DialogProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Portal>
+      <PaperDialog visible={isVisible} onDismiss={onCancel} style={styles.dialog}>
+        <View role="alertdialog" aria-label={title} style={styles.layout}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <Title punctuation={punctuation}>{title}</Title>
+            {message !== undefined && <Text color="textSecondary">{message}</Text>}
+            {children}
+            <View style={styles.actions}>
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'destructive' : 'primary'}
+                onPress={onConfirm}
+              />
+              <Button label={cancelLabel} variant="text" onPress={onCancel} />
+            </View>
+          </ScrollView>
+        </View>
+      </PaperDialog>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  dialog: { maxHeight: '92%', borderRadius: RADII.sheet, backgroundColor: colors.surface },
+  layout: { flexShrink: 1 },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+  actions: { gap: SPACING.xs, marginTop: SPACING.md },
+}));

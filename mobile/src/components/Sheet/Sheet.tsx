@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useEntrance } from '../../animations/useEntrance';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { RADII, SHADOWS, SPACING } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+
+const ENTRANCE_OFFSET = 120;
+
+interface SheetProps {
+  children: ReactNode;
+  /** Stays visible when the content has to scroll. */
+  footer?: ReactNode;
+  onHeightChange?: (height: number) => void;
+}
+
+/** A panel that slides up over the bottom of a map. A new `key` replays the entrance. */
+export function Sheet({ children, footer, onHeightChange }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = useBottomPadding();
+  const entranceStyle = useEntrance(ENTRANCE_OFFSET);
+  return (
+    <Animated.View
+      onLayout={event => onHeightChange?.(event.nativeEvent.layout.height)}
+      style={[styles.sheet, { paddingBottom }, entranceStyle]}>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  sheet: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    maxHeight: '62%',
+    paddingTop: SPACING.lg,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.sheet,
+  },
+  content: { gap: SPACING.lg, paddingTop: SPACING.xs, paddingHorizontal: SPACING.screen },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingHorizontal: SPACING.screen },
+}));

@@ -1,0 +1,28 @@
+import type { LocationFix } from '../lib/types';
+import type { LocationSource } from './types';
+
+const SUFFICIENT_ACCURACY_M = 50;
+
+/** The first precise fix, or after `timeoutMs` the last imprecise one, or null without any. */
+export async function acquireFix(
+  location: LocationSource,
+  timeoutMs: number,
+): Promise<LocationFix | null> {
+  let latestFix: LocationFix | null = null;
+  let finish = (): void => {};
+  const finished = new Promise<void>(resolve => {
+    finish = resolve;
+  });
+  const timer = setTimeout(finish, timeoutMs);
+  const unsubscribe = location.watch(fix => {
+    latestFix = fix;
+    if (fix.accuracyM <= SUFFICIENT_ACCURACY_M) {
+      finish();
+    }
+  });
+
+  await finished;
+  clearTimeout(timer);
+  unsubscribe();
+  return latestFix;
+}
