@@ -51,3 +51,16 @@ export function resampleLine(line: LonLat[], maxSpacingM: number): LonLat[] {
 export function measureLengthM(line: LonLat[]): number {
   return line.length < 2 ? 0 : createRuler(line[0]).lineDistance(line);
 }
+
+/** Clockwise from north, in [0, 360). */
+export function measureBearingDeg(from: LonLat, to: LonLat): number {
+  return (createRuler(from).bearing(from, to) + 360) % 360;
+}
+
+export function movePoint(origin: LonLat, distanceM: number, bearingDeg: number): LonLat {
+  return createRuler(origin).destination(origin, distanceM, bearingDeg);
+}
+
+export function getLastPoint(line: LonLat[]): LonLat {
+  return line[line.length - 1];
+}
