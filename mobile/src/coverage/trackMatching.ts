@@ -1,0 +1,236 @@
+import type CheapRuler from 'cheap-ruler';
+import { createRuler, toLonLat } from '../lib/geometry';
+import { simplifyLine } from '../lib/simplifyLine';
+import type { LonLat, Phase, TrackPoint } from '../lib/types';
+
+/** A stretch that was walked: part of a leg, or the track itself where it left the legs. */
+export interface WalkedPath {
+  phase: Phase;
+  coordinates: LonLat[];
+}
+
+const MAX_ACCURACY_M = 50;
+const MIN_SAMPLE_SPACING_M = 15;
+const MATCH_RADIUS_M = 30;
+const MAX_SPEED_M_PER_S = 2.5;
+/** Allows for position noise, and for the 25 m that arrival cuts from each leg at a destination. */
+const PROGRESS_TOLERANCE_M = 80;
+/** Cost per metre of deviation from the expected progress, relative to a metre off the line. */
+const PROGRESS_COST_WEIGHT = 0.3;
+const END_SNAP_DISTANCE_M = 45;
+const MIN_PATH_LENGTH_M = 10;
+/** Shorter runs of unmatched samples are outliers. */
+const MIN_DETOUR_SAMPLE_COUNT = 4;
+/** The path between samples farther apart than this is unknown. */
+const MAX_DETOUR_GAP_M = 80;
+const DETOUR_TOLERANCE_M = 6;
+
+interface MeasuredRoute {
+  ruler: CheapRuler;
+  vertices: LonLat[];
+  /** Distance along the route at each vertex. */
+  offsetsM: number[];
+  outboundLengthM: number;
+}
+
+interface Sample {
+  point: LonLat;
+  timeS: number;
+}
+
+interface Match extends Sample {
+  offsetM: number;
+}
+
+type Interval = [startM: number, endM: number];
+
+function measureRoute(outbound: LonLat[], inbound: LonLat[]): MeasuredRoute {
+  const vertices = [...outbound, ...inbound];
+  const ruler = createRuler(vertices[0]);
+  const offsetsM = [0];
+  for (let index = 1; index < vertices.length; index++) {
+    offsetsM.push(offsetsM[index - 1] + ruler.distance(vertices[index - 1], vertices[index]));
+  }
+  return { ruler, vertices, offsetsM, outboundLengthM: offsetsM[outbound.length - 1] };
+}
+
+function sampleTrack(track: TrackPoint[], ruler: CheapRuler): Sample[] {
+  const accuratePoints = track.filter(({ accuracyM }) => accuracyM <= MAX_ACCURACY_M);
+  const samples: Sample[] = [];
+  accuratePoints.forEach((trackPoint, index) => {
+    const point = toLonLat(trackPoint);
+    const isEndPoint = index === 0 || index === accuratePoints.length - 1;
+    if (isEndPoint || ruler.distance(samples.at(-1)!.point, point) >= MIN_SAMPLE_SPACING_M) {
+      samples.push({ point, timeS: Date.parse(trackPoint.t) / 1000 });
+    }
+  });
+  return samples;
+}
+
+/** The index of the segment that contains `offsetM`, by binary search. */
+function findSegmentIndex({ offsetsM }: MeasuredRoute, offsetM: number): number {
+  let low = 0;
+  let high = offsetsM.length - 2;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (offsetsM[middle] <= offsetM) {
+      low = middle;
+    } else {
+      high = middle - 1;
+    }
+  }
+  return low;
+}
+
+/** The best projection of `point` within `range`, or null if the route there is out of reach. */
+function projectPoint(
+  route: MeasuredRoute,
+  point: LonLat,
+  range: Interval,
+  expectedOffsetM: number,
+): number | null {
+  const { ruler, vertices, offsetsM } = route;
+  const lastIndex = findSegmentIndex(route, range[1]);
+  let bestOffsetM: number | null = null;
+  let bestCost = Infinity;
+  for (let index = findSegmentIndex(route, range[0]); index <= lastIndex; index++) {
+    const distanceM = ruler.pointToSegmentDistance(point, vertices[index], vertices[index + 1]);
+    if (distanceM > MATCH_RADIUS_M) {
+      continue;
+    }
+    const { t } = ruler.pointOnLine([vertices[index], vertices[index + 1]], point);
+    const offsetM = offsetsM[index] + t * (offsetsM[index + 1] - offsetsM[index]);
+    const cost = distanceM + PROGRESS_COST_WEIGHT * Math.abs(offsetM - expectedOffsetM);
+    if (cost < bestCost && offsetM >= range[0] && offsetM <= range[1]) {
+      bestOffsetM = offsetM;
+      bestCost = cost;
+    }
+  }
+  return bestOffsetM;
+}
+
+/** `isContinuous` is true if the route from `previous` to the match is walkable in the time. */
+function matchSample(
+  route: MeasuredRoute,
+  sample: Sample,
+  previous: Match | null,
+): { offsetM: number; isContinuous: boolean } | null {
+  let expectedOffsetM = 0;
+  if (previous) {
+    const chordM = route.ruler.distance(previous.point, sample.point);
+    const reachM = Math.max(chordM, (sample.timeS - previous.timeS) * MAX_SPEED_M_PER_S);
+    const range: Interval = [
+      previous.offsetM - PROGRESS_TOLERANCE_M,
+      previous.offsetM + reachM + PROGRESS_TOLERANCE_M,
+    ];
+    expectedOffsetM = previous.offsetM + chordM;
+    const offsetM = projectPoint(route, sample.point, range, expectedOffsetM);
+    if (offsetM !== null) {
+      return { offsetM, isContinuous: true };
+    }
+  }
+  const offsetM = projectPoint(route, sample.point, [0, Infinity], expectedOffsetM);
+  return offsetM === null ? null : { offsetM, isContinuous: false };
+}
+
+function getPointAt(route: MeasuredRoute, offsetM: number): LonLat {
+  const index = findSegmentIndex(route, offsetM);
+  const segment = route.vertices.slice(index, index + 2);
+  return route.ruler.along(segment, offsetM - route.offsetsM[index]);
+}
+
+function sliceRoute(route: MeasuredRoute, [startM, endM]: Interval): LonLat[] {
+  const { vertices, offsetsM } = route;
+  const innerVertices = vertices.filter(
+    (_, index) => offsetsM[index] > startM && offsetsM[index] < endM,
+  );
+  return [getPointAt(route, startM), ...innerVertices, getPointAt(route, endM)];
+}
+
+function mergeIntervals(intervals: Interval[]): Interval[] {
+  const merged: Interval[] = [];
+  for (const [startM, endM] of [...intervals].sort((first, second) => first[0] - second[0])) {
+    const last = merged.at(-1);
+    if (last && startM <= last[1]) {
+      last[1] = Math.max(last[1], endM);
+    } else {
+      merged.push([startM, endM]);
+    }
+  }
+  return merged;
+}
+
+function toLegPaths(route: MeasuredRoute, intervals: Interval[]): WalkedPath[] {
+  const lengthM = route.offsetsM.at(-1)!;
+  return mergeIntervals(intervals)
+    .filter(([startM, endM]) => endM - startM >= MIN_PATH_LENGTH_M)
+    .flatMap(interval => {
+      const startM = interval[0] <= END_SNAP_DISTANCE_M ? 0 : interval[0];
+      const endM = interval[1] >= lengthM - END_SNAP_DISTANCE_M ? lengthM : interval[1];
+      const parts: [Phase, Interval][] = [
+        [1, [startM, Math.min(endM, route.outboundLengthM)]],
+        [2, [Math.max(startM, route.outboundLengthM), endM]],
+      ];
+      return parts
+        .filter(([, part]) => part[1] - part[0] >= MIN_PATH_LENGTH_M)
+        .map(([phase, part]) => ({ phase, coordinates: sliceRoute(route, part) }));
+    });
+}
+
+/** Joins `detour` to the route at both ends, and splits it where the track has a gap. */
+function toDetourPaths(
+  route: MeasuredRoute,
+  detour: LonLat[],
+  exitOffsetM: number | undefined,
+  entryOffsetM: number | undefined,
+): WalkedPath[] {
+  const toJoint = (offsetM?: number) => (offsetM === undefined ? [] : [getPointAt(route, offsetM)]);
+  const points = [...toJoint(exitOffsetM), ...detour, ...toJoint(entryOffsetM)];
+  const runs: LonLat[][] = [];
+  points.forEach((point, index) => {
+    if (index === 0 || route.ruler.distance(points[index - 1], point) > MAX_DETOUR_GAP_M) {
+      runs.push([]);
+    }
+    runs.at(-1)!.push(point);
+  });
+  const phase = (exitOffsetM ?? 0) < route.outboundLengthM ? 1 : 2;
+  return runs
+    .filter(run => run.length >= MIN_DETOUR_SAMPLE_COUNT)
+    .map(run => ({ phase, coordinates: simplifyLine(run, DETOUR_TOLERANCE_M) }));
+}
+
+/**
+ * Reduces `track`, oldest point first, to the paths that were walked. Where the track follows the
+ * legs the paths have the legs' vertices, so that walks along one street yield identical segments.
+ */
+export function matchTrack(
+  outbound: LonLat[],
+  inbound: LonLat[],
+  track: TrackPoint[],
+): WalkedPath[] {
+  const route = measureRoute(outbound, inbound);
+  const intervals: Interval[] = [];
+  const detourPaths: WalkedPath[] = [];
+  let previous: Match | null = null;
+  let detour: LonLat[] = [];
+
+  for (const sample of sampleTrack(track, route.ruler)) {
+    const match = matchSample(route, sample, previous);
+    if (!match) {
+      detour.push(sample.point);
+      continue;
+    }
+    const { offsetM, isContinuous } = match;
+    if (detour.length >= MIN_DETOUR_SAMPLE_COUNT) {
+      detourPaths.push(...toDetourPaths(route, detour, previous?.offsetM, offsetM));
+    } else if (previous && isContinuous) {
+      intervals.push([Math.min(previous.offsetM, offsetM), Math.max(previous.offsetM, offsetM)]);
+    }
+    previous = { ...sample, offsetM };
+    detour = [];
+  }
+  if (detour.length >= MIN_DETOUR_SAMPLE_COUNT) {
+    detourPaths.push(...toDetourPaths(route, detour, previous?.offsetM, undefined));
+  }
+  return [...toLegPaths(route, intervals), ...detourPaths];
+}
