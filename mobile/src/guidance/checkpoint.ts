@@ -1,0 +1,77 @@
+import type { LegPair, LonLat, Walk } from '../lib/types';
+import { createGuidanceState, type GuidanceState } from './guidanceState';
+import { createPositionFilter } from './positionFilter';
+import { getTotalSteps } from './stepCounter';
+import { isActiveStatus } from './walkStatus';
+
+/** The stored format of `Walk.checkpoint`. A change to any of these types needs a new `version`. */
+interface Checkpoint extends Pick<
+  GuidanceState,
+  | 'isPaused'
+  | 'clock'
+  | 'arrivalDurationMs'
+  | 'progress'
+  | 'directions'
+  | 'odometer'
+  | 'stepCounter'
+> {
+  version: 1;
+  lastSeen: { point: LonLat; timeMs: number };
+}
+
+export function readCheckpoint({ checkpoint }: Walk): Checkpoint | null {
+  return checkpoint === null ? null : JSON.parse(checkpoint);
+}
+
+/** The walk's row as of `state`. */
+export function toWalkRecord(state: GuidanceState): Walk {
+  const { status, isPaused, clock, arrivalDurationMs, progress, directions } = state;
+  const { odometer, stepCounter } = state;
+  const { point, timeMs } = state.filter.estimate;
+  const checkpoint: Checkpoint = {
+    version: 1,
+    isPaused,
+    clock,
+    arrivalDurationMs,
+    progress,
+    directions,
+    odometer,
+    stepCounter,
+    lastSeen: { point, timeMs },
+  };
+  const isEnded = !isActiveStatus(status);
+  return {
+    ...state.walk,
+    status,
+    actualDistanceM: odometer.distanceM,
+    durationS: Math.round(clock.durationMs / 1000),
+    endSteps: isEnded ? getTotalSteps(stepCounter) : null,
+    endedAt: isEnded ? new Date(clock.nowMs).toISOString() : null,
+    checkpoint: JSON.stringify(checkpoint),
+  };
+}
+
+/** The state as of the walk's last write. `start` dates a walk that has no checkpoint. */
+export function restoreGuidanceState(
+  walk: Walk,
+  legs: LegPair,
+  start: { nowMs: number; day: string },
+): GuidanceState {
+  const initialState = createGuidanceState(walk, legs, start);
+  const checkpoint = readCheckpoint(walk);
+  if (!checkpoint) {
+    return initialState;
+  }
+  const { isPaused, clock, arrivalDurationMs, progress, directions, odometer } = checkpoint;
+  return {
+    ...initialState,
+    isPaused,
+    clock,
+    arrivalDurationMs,
+    progress,
+    directions,
+    odometer,
+    stepCounter: checkpoint.stepCounter,
+    filter: createPositionFilter(checkpoint.lastSeen.point, checkpoint.lastSeen.timeMs),
+  };
+}

@@ -1,0 +1,83 @@
+import type { LonLat } from '../lib/types';
+import { getPointAt, type LegProfile } from './legProfile';
+import { searchLeg } from './legSearch';
+import type { Position } from './positionFilter';
+import { MAX_WALKING_SPEED_MPS, OFF_ROUTE_DISTANCE_M } from './thresholds';
+
+/** An offset within this multiple of the accuracy radius does not show a deviation. */
+const OFF_ROUTE_ACCURACY_FACTOR = 2.5;
+const MIN_SNAP_DISTANCE_M = 20;
+const SNAP_ACCURACY_FACTOR = 2;
+
+/** Progress beyond what the elapsed time explains is penalised, and moving back more so. */
+const FREE_ADVANCE_M = 10;
+const ADVANCE_PENALTY_RATE = 0.4;
+const REVERSAL_PENALTY_RATE = 1;
+/** Any part of the leg that is this much nearer wins, however far along the leg it lies. */
+const MAX_PENALTY_M = 30;
+
+export interface LegProgress {
+  /** Holds its last value while the walker is off route. */
+  progressM: number;
+  /** Where the latest recomputed route begins; the leg before it is a record of the walk. */
+  minProgressM: number;
+  /** Distance to the nearest point of the leg if off route, otherwise to the matched point. */
+  offsetM: number;
+  isOnRoute: boolean;
+  /** False until the walker has been on the leg, or on its recomputed part. */
+  hasJoined: boolean;
+  matchedAtMs: number;
+}
+
+export function createLegProgress(minProgressM: number, nowMs: number): LegProgress {
+  return {
+    progressM: minProgressM,
+    minProgressM,
+    offsetM: 0,
+    isOnRoute: true,
+    hasJoined: false,
+    matchedAtMs: nowMs,
+  };
+}
+
+export function getMaxAdvanceM(elapsedMs: number): number {
+  return FREE_ADVANCE_M + (MAX_WALKING_SPEED_MPS * Math.max(0, elapsedMs)) / 1000;
+}
+
+export function updateLegProgress(
+  progress: LegProgress,
+  profile: LegProfile,
+  { point, accuracyM, timeMs }: Position,
+): LegProgress {
+  const { progressM, minProgressM } = progress;
+  const maxOffsetM = Math.max(OFF_ROUTE_DISTANCE_M, OFF_ROUTE_ACCURACY_FACTOR * accuracyM);
+  const maxAdvanceM = getMaxAdvanceM(timeMs - progress.matchedAtMs);
+
+  function getPenaltyM(candidateProgressM: number): number {
+    const advanceM = candidateProgressM - progressM;
+    const penaltyM =
+      advanceM < 0
+        ? REVERSAL_PENALTY_RATE * -advanceM
+        : ADVANCE_PENALTY_RATE * Math.max(0, advanceM - maxAdvanceM);
+    return Math.min(MAX_PENALTY_M, penaltyM);
+  }
+
+  const search = { position: point, progressM, minProgressM };
+  const match = searchLeg(profile, { ...search, getPenaltyM });
+  if (match.offsetM <= maxOffsetM) {
+    return { ...match, minProgressM, isOnRoute: true, hasJoined: true, matchedAtMs: timeMs };
+  }
+  const { offsetM } = searchLeg(profile, search);
+  return { ...progress, offsetM, isOnRoute: offsetM <= maxOffsetM };
+}
+
+/** The matched point of the leg where GPS error explains the offset, otherwise the estimate. */
+export function getSnappedPoint(
+  { progressM }: LegProgress,
+  profile: LegProfile,
+  { point, accuracyM }: Position,
+): LonLat {
+  const matchedPoint = getPointAt(profile, progressM);
+  const snapDistanceM = Math.max(MIN_SNAP_DISTANCE_M, SNAP_ACCURACY_FACTOR * accuracyM);
+  return profile.ruler.distance(point, matchedPoint) <= snapDistanceM ? matchedPoint : point;
+}

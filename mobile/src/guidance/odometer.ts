@@ -1,0 +1,58 @@
+import { measureDistanceM } from '../lib/geometry';
+import type { LonLat } from '../lib/types';
+import { getMaxAdvanceM } from './legProgress';
+
+const MIN_DEADBAND_M = 15;
+const DEADBAND_ACCURACY_FACTOR = 3;
+/** Progress keeps its maximum, so GPS drift looks like a larger move back than forward. */
+const REVERSAL_DEADBAND_FACTOR = 1.5;
+/** A longer route distance that is also too fast for a walker means a shortcut was taken. */
+const MAX_ROUTE_TO_STRAIGHT_RATIO = 2;
+
+export interface OdometerSample {
+  point: LonLat;
+  /** Null off route. */
+  progressM: number | null;
+  timeMs: number;
+}
+
+export interface Odometer {
+  distanceM: number;
+  /** The sample up to which the distance is counted. Null at the start and after a pause. */
+  anchor: OdometerSample | null;
+}
+
+function measureMoveM(from: OdometerSample, to: OdometerSample): number {
+  const straightM = measureDistanceM(from.point, to.point);
+  if (from.progressM === null || to.progressM === null) {
+    return straightM;
+  }
+  const routeM = Math.abs(to.progressM - from.progressM);
+  const maxRouteM = Math.max(
+    MAX_ROUTE_TO_STRAIGHT_RATIO * straightM,
+    getMaxAdvanceM(to.timeMs - from.timeMs),
+  );
+  return routeM <= maxRouteM ? routeM : straightM;
+}
+
+/** Counts the move to `sample`, however short. */
+export function flushOdometer({ distanceM, anchor }: Odometer, sample: OdometerSample): Odometer {
+  return { distanceM: distanceM + (anchor ? measureMoveM(anchor, sample) : 0), anchor: sample };
+}
+
+/** Counts the move to `sample` once it is longer than GPS error can explain. */
+export function updateOdometer(
+  odometer: Odometer,
+  sample: OdometerSample,
+  accuracyM: number,
+): Odometer {
+  const { anchor } = odometer;
+  if (!anchor) {
+    return flushOdometer(odometer, sample);
+  }
+  const isReversal = sample.progressM !== null && sample.progressM < (anchor.progressM ?? 0);
+  const deadbandM =
+    Math.max(MIN_DEADBAND_M, DEADBAND_ACCURACY_FACTOR * accuracyM) *
+    (isReversal ? REVERSAL_DEADBAND_FACTOR : 1);
+  return measureMoveM(anchor, sample) < deadbandM ? odometer : flushOdometer(odometer, sample);
+}

@@ -1,0 +1,96 @@
+import { measureDistanceM } from '../lib/geometry';
+import type { LonLat } from '../lib/types';
+import { MAX_RELIABLE_ACCURACY_M } from './thresholds';
+
+/** A fix with a larger accuracy radius does not even move the position. */
+const MAX_USABLE_ACCURACY_M = 100;
+
+const MIN_JUMP_M = 20;
+const JUMP_ACCURACY_FACTOR = 2.5;
+const JUMP_CONFIRMATION_COUNT = 3;
+
+/** An interval between fixes of this length interrupts the stream. */
+const SILENCE_MS = 1500;
+const STEADY_STREAM_FIX_COUNT = 5;
+const PRECISE_ACCURACY_M = 10;
+
+/** The filter's expected movement, per fix and per second. It sets the gain against accuracy. */
+const MOVEMENT_PER_FIX_M = 4;
+const MOVEMENT_PER_SECOND_M = 4;
+
+export interface Position {
+  point: LonLat;
+  accuracyM: number;
+  timeMs: number;
+}
+
+export interface PositionFilter {
+  /** Replaced whenever a fix is accepted. */
+  estimate: Position;
+  /** Consecutive fixes too far from the estimate: outliers, or the start of a real jump. */
+  jumpFixes: Position[];
+  /** The latest fix, until a silence has been handled. */
+  latestFix: Position | null;
+  /** Fixes since the last silence. */
+  streamFixCount: number;
+}
+
+/** The first fix replaces `expectedPoint` at once if it is near, and after confirmation if not. */
+export function createPositionFilter(expectedPoint: LonLat, timeMs: number): PositionFilter {
+  const estimate = { point: expectedPoint, accuracyM: Infinity, timeMs };
+  return { estimate, jumpFixes: [], latestFix: null, streamFixCount: 0 };
+}
+
+export function isReliable({ accuracyM }: { accuracyM: number }): boolean {
+  return accuracyM <= MAX_RELIABLE_ACCURACY_M;
+}
+
+function getMedianPoint(fixes: Position[]): LonLat {
+  const getMedian = (axis: 0 | 1) =>
+    fixes.map(fix => fix.point[axis]).sort((a, b) => a - b)[Math.floor(fixes.length / 2)];
+  return [getMedian(0), getMedian(1)];
+}
+
+function blendFix(estimate: Position, fix: Position): Position {
+  if (isReliable(fix) && !isReliable(estimate)) {
+    return fix;
+  }
+  const elapsedS = Math.max(0, fix.timeMs - estimate.timeMs) / 1000;
+  const movementM = MOVEMENT_PER_FIX_M + MOVEMENT_PER_SECOND_M * elapsedS;
+  const gain = movementM / (movementM + fix.accuracyM);
+  const [lon, lat] = estimate.point;
+  return { ...fix, point: [lon + (fix.point[0] - lon) * gain, lat + (fix.point[1] - lat) * gain] };
+}
+
+export function applyFix(filter: PositionFilter, fix: Position): PositionFilter {
+  if (fix.accuracyM > MAX_USABLE_ACCURACY_M) {
+    return filter;
+  }
+  const stream = { latestFix: fix, streamFixCount: filter.streamFixCount + 1 };
+  const jumpThresholdM = Math.max(MIN_JUMP_M, JUMP_ACCURACY_FACTOR * fix.accuracyM);
+  if (measureDistanceM(filter.estimate.point, fix.point) <= jumpThresholdM) {
+    return { ...stream, estimate: blendFix(filter.estimate, fix), jumpFixes: [] };
+  }
+  const jumpFixes = [...filter.jumpFixes, fix];
+  if (jumpFixes.length < JUMP_CONFIRMATION_COUNT) {
+    return { ...stream, estimate: filter.estimate, jumpFixes };
+  }
+  const accuracyM = Math.max(...jumpFixes.map(jumpFix => jumpFix.accuracyM));
+  const estimate = { point: getMedianPoint(jumpFixes), accuracyM, timeMs: fix.timeMs };
+  return { ...stream, estimate, jumpFixes: [] };
+}
+
+/**
+ * Accepts the latest fix as it is once no other has followed to contradict it. The exception is a
+ * steady, imprecise stream: its silence is a dropout, and its last fix may be an outlier.
+ */
+export function applySilence(filter: PositionFilter, nowMs: number): PositionFilter {
+  const { latestFix, streamFixCount } = filter;
+  if (!latestFix || nowMs - latestFix.timeMs < SILENCE_MS) {
+    return filter;
+  }
+  const isDropout =
+    streamFixCount >= STEADY_STREAM_FIX_COUNT && latestFix.accuracyM > PRECISE_ACCURACY_M;
+  const estimate = isDropout ? filter.estimate : latestFix;
+  return { estimate, jumpFixes: [], latestFix: null, streamFixCount: 0 };
+}
