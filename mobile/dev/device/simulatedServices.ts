@@ -58,7 +58,7 @@ async function openFaultyDatabase(
   const database = await openDatabase();
   return {
     async query(sql, parameters) {
-      throwOnFault(/^\s*(INSERT|REPLACE|UPDATE|DELETE)\b/i.test(sql) ? 'write' : 'read');
+      throwOnFault('read');
       return database.query(sql, parameters);
     },
     async batch(statements) {

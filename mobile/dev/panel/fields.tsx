@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { previewStore, type PreviewState } from '../previewStore';
+import type { Options } from './options';
+
+type FlagName = {
+  [Name in keyof PreviewState]: PreviewState[Name] extends boolean ? Name : never;
+}[keyof PreviewState];
+
+export function Section({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <section>
+      <h3>{title}</h3>
+      {children}
+    </section>
+  );
+}
+
+interface SwitchFieldProps {
+  label: string;
+  name: FlagName;
+  /** The switch is on while the flag is false. */
+  isInverted?: boolean;
+}
+
+export function SwitchField({ label, name, isInverted = false }: SwitchFieldProps) {
+  const value = useStore(previewStore, state => state[name]);
+  return (
+    <label>
+      {label}
+      <input
+        type="checkbox"
+        role="switch"
+        checked={value !== isInverted}
+        onChange={() => previewStore.setState({ [name]: !value })}
+      />
+    </label>
+  );
+}
+
+interface SelectFieldProps<Name extends keyof PreviewState> {
+  label: string;
+  name: Name;
+  options: Options<Name>;
+}
+
+export function SelectField<Name extends keyof PreviewState>({
+  label,
+  name,
+  options,
+}: SelectFieldProps<Name>) {
+  const value = useStore(previewStore, state => state[name]);
+  return (
+    <label>
+      {label}
+      <select
+        value={options.findIndex(([optionValue]) => optionValue === value)}
+        onChange={event => previewStore.setState({ [name]: options[+event.target.value][0] })}>
+        {options.map(([, optionLabel], index) => (
+          <option key={optionLabel} value={index}>
+            {optionLabel}
+          </option>
+        ))}
+      </select>
+    </label>
+  );
+}
+
+export function StepsField() {
+  const todaySteps = useStore(previewStore, state => Math.floor(state.todaySteps));
+  return (
+    <label>
+      Today’s steps
+      <input
+        type="number"
+        min={0}
+        step={100}
+        value={String(todaySteps)}
+        onChange={event => previewStore.setState({ todaySteps: Math.max(0, +event.target.value) })}
+      />
+    </label>
+  );
+}

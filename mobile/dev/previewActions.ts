@@ -1,0 +1,44 @@
+import type { RoutingClient } from '../src/api/routingClient';
+import { DAILY_GOAL_RANGE, STRIDE_RANGE_M } from '../src/lib/settingRanges';
+import type { Repositories } from '../src/storage/types';
+import type { BrowserDatabase } from './browserDatabase';
+import { START_POSITION } from './device/deviceState';
+import { previewStore } from './previewStore';
+
+/** Each action changes stored data behind the app's caches, so a page reload must follow. */
+export interface PreviewActions {
+  /** Stores the default settings and grants both permissions. */
+  skipOnboarding(): Promise<void>;
+  addSampleHistory(): Promise<void>;
+  reset(): Promise<void>;
+}
+
+export function createPreviewActions(
+  database: BrowserDatabase,
+  repositories: Repositories,
+  router: RoutingClient,
+): PreviewActions {
+  async function skipOnboarding(): Promise<void> {
+    const [homeLon, homeLat] = START_POSITION;
+    previewStore.setState({ stepPermission: 'granted', locationPermission: 'granted' });
+    await repositories.settings.save({
+      dailyGoal: DAILY_GOAL_RANGE.defaultValue,
+      strideM: STRIDE_RANGE_M.defaultValue,
+      homeLon,
+      homeLat,
+      units: 'km',
+      onboarded: true,
+    });
+  }
+
+  return {
+    skipOnboarding,
+    async addSampleHistory() {
+      await skipOnboarding();
+    },
+    async reset() {
+      await database.deleteFile();
+      previewStore.setState(previewStore.getInitialState());
+    },
+  };
+}
