@@ -1,6 +1,7 @@
 import type CheapRuler from 'cheap-ruler';
 import { createRuler, toLonLat } from '../lib/geometry';
 import { simplifyLine } from '../lib/simplifyLine';
+import { splitRuns } from '../lib/splitRuns';
 import type { LonLat, Phase, TrackPoint } from '../lib/types';
 
 /** A stretch that was walked: part of a leg, or the track itself where it left the legs. */
@@ -186,13 +187,7 @@ function toDetourPaths(
 ): WalkedPath[] {
   const toJoint = (offsetM?: number) => (offsetM === undefined ? [] : [getPointAt(route, offsetM)]);
   const points = [...toJoint(exitOffsetM), ...detour, ...toJoint(entryOffsetM)];
-  const runs: LonLat[][] = [];
-  points.forEach((point, index) => {
-    if (index === 0 || route.ruler.distance(points[index - 1], point) > MAX_DETOUR_GAP_M) {
-      runs.push([]);
-    }
-    runs.at(-1)!.push(point);
-  });
+  const runs = splitRuns(points, (from, to) => route.ruler.distance(from, to) > MAX_DETOUR_GAP_M);
   const phase = (exitOffsetM ?? 0) < route.outboundLengthM ? 1 : 2;
   return runs
     .filter(run => run.length >= MIN_DETOUR_SAMPLE_COUNT)

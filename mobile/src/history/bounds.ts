@@ -1,4 +1,7 @@
+import { measureDistanceM } from '../lib/geometry';
 import type { LonLat } from '../lib/types';
+
+const HOME_AREA_RADIUS_M = 15_000;
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 
@@ -11,4 +14,17 @@ export function getBounds(points: LonLat[]): Bounds {
     bounds[3] = Math.max(bounds[3], point[1]);
   }
   return bounds;
+}
+
+/**
+ * Two opposite corners of the area that a map of `lines` opens on: the lines near `home`, so that
+ * one walk on holiday does not shrink the rest to a dot, or else the first line.
+ */
+export function getFocusCorners(lines: LonLat[][], home: LonLat): LonLat[] {
+  const nearLines = lines.filter(line => measureDistanceM(home, line[0]) <= HOME_AREA_RADIUS_M);
+  const [west, south, east, north] = getBounds(nearLines.length > 0 ? nearLines.flat() : lines[0]);
+  return [
+    [west, south],
+    [east, north],
+  ];
 }

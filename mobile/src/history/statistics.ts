@@ -1,5 +1,7 @@
 import moment from 'moment';
-import type { Walk } from '../lib/types';
+import { formatDistance, formatQuantity } from '../lib/format';
+import type { Units, Walk } from '../lib/types';
+import { getRemainingSteps } from '../planning/target';
 
 const MS_PER_DAY = 86_400_000;
 
@@ -31,4 +33,17 @@ export function countWalkSteps({
   endSteps,
 }: Pick<Walk, 'startSteps' | 'endSteps'>): number {
   return (endSteps ?? startSteps) - startSteps;
+}
+
+/** "7 walks · 21.4 km". */
+export function formatTotals(
+  totals: { walkCount: number; distanceM: number },
+  units: Units,
+): string {
+  return `${formatQuantity(totals.walkCount, 'walk')} · ${formatDistance(totals.distanceM, units)}`;
+}
+
+/** The steps by which an ended walk missed the goal that it was walked for. */
+export function countMissingSteps(walk: Walk): number {
+  return getRemainingSteps(walk.dailyGoal, walk.endSteps ?? walk.startSteps);
 }

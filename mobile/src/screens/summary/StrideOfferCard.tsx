@@ -1,0 +1,68 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, ButtonRow } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconDisc } from '../../components/IconDisc';
+import { Text } from '../../components/Text';
+import { useRepositories, useSettings } from '../../context/AppDataContext';
+import { useSnackbar } from '../../context/SnackbarContext';
+import { getStrideOfferM, MAX_STRIDE_SAMPLE_COUNT } from '../../history/stride';
+import { formatStride } from '../../lib/format';
+import { SPACING } from '../../theme/tokens';
+
+/** Renders nothing unless recent walks measure a stride that differs from the setting. */
+export function StrideOfferCard(): ReactElement | null {
+  const { history } = useRepositories();
+  const { settings, updateSettings } = useSettings();
+  const queryClient = useQueryClient();
+  const showMessage = useSnackbar();
+  const { data: samples = [] } = useQuery({
+    queryKey: ['walks', 'strideSamples'],
+    queryFn: () => history.listStrideSamples(MAX_STRIDE_SAMPLE_COUNT),
+    gcTime: 0,
+  });
+  const decline = useMutation({
+    mutationFn: () => history.discardStrideSamples(),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['walks'] }),
+    onError: () =>
+      showMessage('That choice could not be saved. Free up some storage and try again.'),
+  });
+
+  const offerM = getStrideOfferM(samples, settings.strideM);
+  if (offerM === null) {
+    return null;
+  }
+  const offered = formatStride(offerM, settings.units);
+  const current = formatStride(settings.strideM, settings.units);
+
+  async function acceptOffer(strideM: number): Promise<void> {
+    if (await updateSettings({ strideM })) {
+      showMessage(`Your stride is now ${offered}.`);
+    }
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.message}>
+        <IconDisc icon="ruler" />
+        <View style={styles.details}>
+          <Text variant="heading">Your stride measures {offered}</Text>
+          <Text variant="smallBody" color="textSecondary">
+            Going by your recent walks. Use it, and routes will end closer to your goal.
+          </Text>
+        </View>
+      </View>
+      <ButtonRow>
+        <Button label={`Keep ${current}`} variant="text" onPress={() => decline.mutate()} />
+        <Button label={`Use ${offered}`} variant="tonal" onPress={() => acceptOffer(offerM)} />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, padding: 14 },
+  message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  details: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,120 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Header } from '../../components/Header';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { formatShortDay } from '../../history/dateLabels';
+import { countMissingSteps } from '../../history/statistics';
+import { useLateSteps } from '../../hooks/useLateSteps';
+import { useToday } from '../../hooks/useToday';
+import { formatTime } from '../../lib/format';
+import type { Walk } from '../../lib/types';
+import { WalkStatusBadge } from '../history/WalkStatusBadge';
+import { GoalCard } from './GoalCard';
+import { NoteEditor, NoteText } from './NoteCard';
+import { RouteCard } from './RouteCard';
+import { StrideOfferCard } from './StrideOfferCard';
+import { useGpxExport, type WalkSummary } from './summaryQueries';
+import { UnsavedNoteGuard } from './UnsavedNoteGuard';
+import { useNoteDraft } from './useNoteDraft';
+
+interface SummaryProps {
+  summary: WalkSummary;
+  onClose: () => void;
+}
+
+function getTitle(walk: Walk): string {
+  if (countMissingSteps(walk) === 0) {
+    return 'Goal reached';
+  }
+  return walk.status === 'completed' ? 'Back home' : 'Walk ended';
+}
+
+function SummaryHeader({ walk, onBack }: { walk: Walk; onBack?: () => void }): ReactElement {
+  const day = formatShortDay(walk.startedAt, useToday());
+  const caption = `${day} · ${formatTime(walk.startedAt)}–${formatTime(walk.endedAt)}`;
+  return (
+    <Header title={getTitle(walk)} caption={caption} onBack={onBack}>
+      <WalkStatusBadge status={walk.status} />
+    </Header>
+  );
+}
+
+function ExportButton({ walk }: { walk: Walk }): ReactElement {
+  const { mutate, isPending } = useGpxExport();
+  return (
+    <Button
+      label="Export GPX"
+      icon="export-variant"
+      variant="tonal"
+      isLoading={isPending}
+      onPress={() => mutate(walk)}
+    />
+  );
+}
+
+export function ReadOnlySummary({ summary, onClose }: SummaryProps): ReactElement {
+  const { walk } = summary;
+  return (
+    <Screen
+      header={<SummaryHeader walk={walk} onBack={onClose} />}
+      footer={<ExportButton walk={walk} />}>
+      <ScreenScrollView>
+        <RouteCard summary={summary} />
+        <GoalCard walk={walk} />
+        {walk.note !== null && <NoteText note={walk.note} />}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+/** The summary of the walk that has just ended. */
+export function EditableSummary({ summary, onClose }: SummaryProps): ReactElement {
+  const { walk } = summary;
+  const lateSteps = useLateSteps(walk, true);
+  const draft = useNoteDraft(walk);
+  const [isEditing, setIsEditing] = useState(false);
+  const scrollView = useRef<ScrollView>(null);
+
+  // The note is the last card. The keyboard resizes the scroll view, and typing resizes its content.
+  function revealNote(): void {
+    if (isEditing) {
+      scrollView.current?.scrollToEnd();
+    }
+  }
+
+  const footer = (
+    <View style={styles.actions}>
+      <ExportButton walk={{ ...walk, note: draft.note }} />
+      <Button label="Done" onPress={onClose} style={styles.done} />
+    </View>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Screen header={<SummaryHeader walk={walk} />} footer={footer}>
+        <ScreenScrollView ref={scrollView} onLayout={revealNote} onContentSizeChange={revealNote}>
+          {lateSteps.hasSaveError && (
+            <Banner
+              icon="alert-outline"
+              title="Your latest steps could not be saved."
+              detail="Free up some storage. Longway keeps trying while this screen is open."
+            />
+          )}
+          <RouteCard summary={summary} />
+          <GoalCard walk={walk} />
+          {walk.status === 'completed' && <StrideOfferCard />}
+          <NoteEditor draft={draft} isEditing={isEditing} onEditingChange={setIsEditing} />
+        </ScreenScrollView>
+      </Screen>
+      <UnsavedNoteGuard draft={draft} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  actions: { flexDirection: 'row', gap: 10 },
+  done: { flex: 1 },
+});
