@@ -1,0 +1,17 @@
+import { AppRegistry } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createIosServices } from './src/device/ios/createIosServices';
+
+const services = createIosServices();
+
+function Root() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,11 @@
+import './asyncStorage';
+import './buildConfig';
+import './haptics';
+import './healthKit';
+import './keepAwake';
+import './location';
+import './maps';
+import './netInfo';
+import './share';
+import './speech';
+import './sqlite';
