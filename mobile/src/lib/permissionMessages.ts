@@ -5,11 +5,11 @@ export const STEP_ACCESS_MESSAGE = {
 
 export const LOCATION_MESSAGES = {
   denied: {
-    title: 'Location is off',
+    title: 'Location is off.',
     detail: 'In Settings, set Location to While Using the App.',
   },
   approximate: {
-    title: 'Precise Location is off',
+    title: 'Precise Location is off.',
     detail: 'In Settings, tap Location and turn on Precise Location.',
   },
 };

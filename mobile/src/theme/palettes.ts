@@ -27,7 +27,7 @@ const LIGHT_PALETTE = {
   error: '#b42318',
   onError: '#ffffff',
   backdrop: '#18211d73',
-  switchThumb: '#ffffff',
+  white: '#ffffff',
 };
 
 export type Palette = typeof LIGHT_PALETTE;
@@ -58,7 +58,7 @@ const DARK_PALETTE: Palette = {
   error: '#ff8a80',
   onError: '#14171a',
   backdrop: '#000000a6',
-  switchThumb: '#ffffff',
+  white: '#ffffff',
 };
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };

@@ -43,7 +43,7 @@ export function CurrentLocationButton({
       {(status === 'denied' || status === 'approximate') && (
         <Banner
           icon="crosshairs-off"
-          title={`${LOCATION_MESSAGES[status].title}.`}
+          title={LOCATION_MESSAGES[status].title}
           detail={MANUAL_FALLBACK}
           action={{ label: 'Settings', onPress: openSettings }}
         />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { MIN_TOUCH_TARGET, RADII, SHADOWS } from '../../theme/tokens';
+import { MIN_TOUCH_TARGET, PRESSED_OPACITY, RADII, SHADOWS } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Icon, type IconName } from '../Icon';
 
@@ -10,6 +10,7 @@ interface IconButtonProps {
   onPress: () => void;
   /** Adds the stronger shadow that a button over a map needs. */
   isFloating?: boolean;
+  isProminent?: boolean;
 }
 
 export function IconButton({
@@ -17,6 +18,7 @@ export function IconButton({
   accessibilityLabel,
   onPress,
   isFloating = false,
+  isProminent = false,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
@@ -27,9 +29,10 @@ export function IconButton({
       style={({ pressed }) => [
         styles.button,
         isFloating && styles.floating,
+        isProminent && styles.prominent,
         pressed && styles.pressed,
       ]}>
-      <Icon name={icon} />
+      <Icon name={icon} color={isProminent ? 'onPrimary' : 'textPrimary'} />
     </Pressable>
   );
 }
@@ -45,5 +48,6 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: SHADOWS.card,
   },
   floating: { boxShadow: SHADOWS.floating },
-  pressed: { backgroundColor: colors.border },
+  prominent: { backgroundColor: colors.primary },
+  pressed: { opacity: PRESSED_OPACITY },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
@@ -29,7 +29,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
 export function ScreenScrollView({
   contentContainerStyle,
   ...props
-}: ScrollViewProps): ReactElement {
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView

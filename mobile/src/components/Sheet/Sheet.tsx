@@ -12,18 +12,24 @@ interface SheetProps {
   children: ReactNode;
   /** Stays visible when the content has to scroll. */
   footer?: ReactNode;
+  maxHeight?: `${number}%`;
   onHeightChange?: (height: number) => void;
 }
 
-/** A panel that slides up over the bottom of a map. A new `key` replays the entrance. */
-export function Sheet({ children, footer, onHeightChange }: SheetProps): ReactElement {
+/** A panel that slides up over the bottom of a map. */
+export function Sheet({
+  children,
+  footer,
+  maxHeight = '62%',
+  onHeightChange,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   const entranceStyle = useEntrance(ENTRANCE_OFFSET);
   return (
     <Animated.View
       onLayout={event => onHeightChange?.(event.nativeEvent.layout.height)}
-      style={[styles.sheet, { paddingBottom }, entranceStyle]}>
+      style={[styles.sheet, { maxHeight, paddingBottom }, entranceStyle]}>
       <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
@@ -38,7 +44,6 @@ const useStyles = createThemedStyles(colors => ({
     right: 0,
     bottom: 0,
     left: 0,
-    maxHeight: '62%',
     paddingTop: SPACING.lg,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useSettings } from '../../context/AppDataContext';
+import { useHomePoint } from '../../hooks/useHomePoint';
+import type { Pager } from './OnboardingPage';
+import { LocationAccessPage, StepAccessPage } from './permissionPages';
+import { GoalPage, HomePointPage, IdeaPage } from './setupPages';
+
+const PAGES = ['idea', 'steps', 'location', 'goal', 'home'] as const;
+const SWIPE_DISTANCE = 20;
+
+export function OnboardingScreen(): ReactElement {
+  const { settings, updateSettings } = useSettings();
+  const [pageIndex, setPageIndex] = useState(0);
+  const [dailyGoal, setDailyGoal] = useState(settings.dailyGoal);
+  const homeSelection = useHomePoint(null);
+  const page = PAGES[pageIndex];
+
+  const pager: Pager = {
+    pageIndex,
+    pageCount: PAGES.length,
+    showNextPage: () => setPageIndex(Math.min(pageIndex + 1, PAGES.length - 1)),
+    showPreviousPage: () => setPageIndex(Math.max(pageIndex - 1, 0)),
+  };
+  const swipe = usePanGesture({
+    // The last page's map needs horizontal drags for itself.
+    enabled: page !== 'home',
+    runOnJS: true,
+    activeOffsetX: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
+    onDeactivate: ({ translationX }) => {
+      if (translationX < -SWIPE_DISTANCE) {
+        pager.showNextPage();
+      } else if (translationX > SWIPE_DISTANCE) {
+        pager.showPreviousPage();
+      }
+    },
+  });
+
+  function finishOnboarding(): void {
+    if (homeSelection.point) {
+      const [homeLon, homeLat] = homeSelection.point;
+      updateSettings({ dailyGoal, homeLon, homeLat, onboarded: true });
+    }
+  }
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View style={styles.pager}>
+        {page === 'idea' && <IdeaPage pager={pager} />}
+        {page === 'steps' && <StepAccessPage pager={pager} />}
+        {page === 'location' && <LocationAccessPage pager={pager} />}
+        {page === 'goal' && (
+          <GoalPage pager={pager} dailyGoal={dailyGoal} onChange={setDailyGoal} />
+        )}
+        {page === 'home' && (
+          <HomePointPage pager={pager} selection={homeSelection} onFinish={finishOnboarding} />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ pager: { flex: 1 } });

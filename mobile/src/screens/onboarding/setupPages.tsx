@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { CurrentLocationButton, HomePointMap } from '../../components/HomePointPicker';
+import { Stepper } from '../../components/Stepper';
+import type { HomePointSelection } from '../../hooks/useHomePoint';
+import { formatCount } from '../../lib/format';
+import { DAILY_GOAL_RANGE } from '../../lib/settingRanges';
+import { RADII, SPACING } from '../../theme/tokens';
+import { FRAME_STYLE } from './Illustration';
+import { GoalIllustration, IdeaIllustration } from './illustrations';
+import { OnboardingPage, type Pager } from './OnboardingPage';
+
+export function IdeaPage({ pager }: { pager: Pager }): ReactElement {
+  return (
+    <OnboardingPage
+      pager={pager}
+      illustration={<IdeaIllustration />}
+      title="Take the long way home"
+      body="Longway turns the steps you still need today into a walk: out to somewhere new, then home by different streets."
+    />
+  );
+}
+
+interface GoalPageProps {
+  pager: Pager;
+  dailyGoal: number;
+  onChange: (dailyGoal: number) => void;
+}
+
+export function GoalPage({ pager, dailyGoal, onChange }: GoalPageProps): ReactElement {
+  return (
+    <OnboardingPage
+      pager={pager}
+      illustration={<GoalIllustration dailyGoal={dailyGoal} />}
+      title="Set your daily goal"
+      body="Each walk covers the steps you have left. You can change this any time.">
+      <Card style={styles.goalCard}>
+        <Stepper
+          isLarge
+          label="Daily goal"
+          value={dailyGoal}
+          valueText={formatCount(dailyGoal)}
+          range={DAILY_GOAL_RANGE}
+          onChange={onChange}
+        />
+      </Card>
+    </OnboardingPage>
+  );
+}
+
+interface HomePointPageProps {
+  pager: Pager;
+  selection: HomePointSelection;
+  onFinish: () => void;
+}
+
+export function HomePointPage({ pager, selection, onFinish }: HomePointPageProps): ReactElement {
+  const hasPoint = selection.point !== null;
+  return (
+    <OnboardingPage
+      pager={pager}
+      illustration={<HomePointMap selection={selection} style={FRAME_STYLE} />}
+      title="Where is home"
+      punctuation="?"
+      body={`Every walk ends here. Press and hold the map to ${hasPoint ? 'move' : 'drop'} the pin.`}
+      action={{ label: 'Finish', isDisabled: !hasPoint, onPress: onFinish }}>
+      <CurrentLocationButton selection={selection} />
+    </OnboardingPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  goalCard: { padding: SPACING.md, borderRadius: RADII.pill },
+});
