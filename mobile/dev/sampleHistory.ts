@@ -7,6 +7,7 @@ import type { LonLat, Walk } from '../src/lib/types';
 import { createPlannedWalk } from '../src/planning/plannedWalk';
 import { getPlanningArea, planWalk, RECENT_WALK_COUNT } from '../src/planning/planWalk';
 import { estimateDistanceM, estimateDurationS, estimateSteps } from '../src/planning/target';
+import type { WalkPlan } from '../src/planning/types';
 import type { Repositories } from '../src/storage/types';
 import { createSeededRandom } from '../test/seededRandom';
 import { createTrack } from '../test/walkFixtures';
@@ -14,7 +15,7 @@ import { createTrack } from '../test/walkFixtures';
 const RANDOM_SEED = 7;
 const DAILY_GOAL = DAILY_GOAL_RANGE.defaultValue;
 
-export interface SampleWalk {
+interface SampleWalk {
   daysAgo: number;
   /** Local time of day, "H:mm". */
   time: string;
@@ -49,24 +50,28 @@ const SAMPLE_WALKS: SampleWalk[] = [
   { daysAgo: 1, time: '17:05', targetSteps: 3300, note: 'Herons by the lake path.' },
 ];
 
+/** Plans a walk from `home` as the app does, with the stored walks and their coverage. */
+export async function planFromHistory(
+  { repositories, router, home }: SampleHistoryOptions,
+  targetDistanceM: number,
+  random: () => number,
+): Promise<WalkPlan> {
+  const { center, radiusM } = getPlanningArea(home, home, targetDistanceM);
+  const recentWalks = await repositories.walks.listRecent(RECENT_WALK_COUNT);
+  const coverage = await repositories.coverage.loadAround(center, radiusM);
+  return planWalk(
+    { start: home, home, targetDistanceM, strategy: 'auto', recentWalks, coverage },
+    { router, random },
+  );
+}
+
 async function addSampleWalk(
-  { repositories, router, home, strideM = STRIDE_RANGE_M.defaultValue }: SampleHistoryOptions,
+  options: SampleHistoryOptions,
   { daysAgo, time, targetSteps, walkedRatio = 1, note }: SampleWalk,
   random: () => number,
 ): Promise<void> {
-  const targetDistanceM = estimateDistanceM(targetSteps, strideM);
-  const { center, radiusM } = getPlanningArea(home, home, targetDistanceM);
-  const plan = await planWalk(
-    {
-      start: home,
-      home,
-      targetDistanceM,
-      strategy: 'auto',
-      recentWalks: await repositories.walks.listRecent(RECENT_WALK_COUNT),
-      coverage: await repositories.coverage.loadAround(center, radiusM),
-    },
-    { router, random },
-  );
+  const { repositories, home, strideM = STRIDE_RANGE_M.defaultValue } = options;
+  const plan = await planFromHistory(options, estimateDistanceM(targetSteps, strideM), random);
   const start = moment(time, 'H:mm').subtract(daysAgo, 'days');
   const planned = createPlannedWalk(plan, {
     targetSteps,

@@ -18,6 +18,8 @@ const MAX_SPEED_M_PER_S = 2.5;
 const PROGRESS_TOLERANCE_M = 80;
 /** Cost per metre of deviation from the expected progress, relative to a metre off the line. */
 const PROGRESS_COST_WEIGHT = 0.3;
+/** Cost of a segment that runs against the walker, which separates legs that share a street. */
+const REVERSE_DIRECTION_COST_M = 30;
 const END_SNAP_DISTANCE_M = 45;
 const MIN_PATH_LENGTH_M = 10;
 /** Shorter runs of unmatched samples are outliers. */
@@ -88,9 +90,11 @@ function projectPoint(
   route: MeasuredRoute,
   point: LonLat,
   range: Interval,
-  expectedOffsetM: number,
+  previous: Match | null,
 ): number | null {
   const { ruler, vertices, offsetsM } = route;
+  const expectedOffsetM = previous ? previous.offsetM + ruler.distance(previous.point, point) : 0;
+  const headingDeg = previous && ruler.bearing(previous.point, point);
   const lastIndex = findSegmentIndex(route, range[1]);
   let bestOffsetM: number | null = null;
   let bestCost = Infinity;
@@ -101,7 +105,13 @@ function projectPoint(
     }
     const { t } = ruler.pointOnLine([vertices[index], vertices[index + 1]], point);
     const offsetM = offsetsM[index] + t * (offsetsM[index + 1] - offsetsM[index]);
-    const cost = distanceM + PROGRESS_COST_WEIGHT * Math.abs(offsetM - expectedOffsetM);
+    const segmentBearingDeg = ruler.bearing(vertices[index], vertices[index + 1]);
+    const isReverse =
+      headingDeg !== null && Math.cos(((segmentBearingDeg - headingDeg) * Math.PI) / 180) < 0;
+    const cost =
+      distanceM +
+      PROGRESS_COST_WEIGHT * Math.abs(offsetM - expectedOffsetM) +
+      (isReverse ? REVERSE_DIRECTION_COST_M : 0);
     if (cost < bestCost && offsetM >= range[0] && offsetM <= range[1]) {
       bestOffsetM = offsetM;
       bestCost = cost;
@@ -116,7 +126,6 @@ function matchSample(
   sample: Sample,
   previous: Match | null,
 ): { offsetM: number; isContinuous: boolean } | null {
-  let expectedOffsetM = 0;
   if (previous) {
     const chordM = route.ruler.distance(previous.point, sample.point);
     const reachM = Math.max(chordM, (sample.timeS - previous.timeS) * MAX_SPEED_M_PER_S);
@@ -124,13 +133,12 @@ function matchSample(
       previous.offsetM - PROGRESS_TOLERANCE_M,
       previous.offsetM + reachM + PROGRESS_TOLERANCE_M,
     ];
-    expectedOffsetM = previous.offsetM + chordM;
-    const offsetM = projectPoint(route, sample.point, range, expectedOffsetM);
+    const offsetM = projectPoint(route, sample.point, range, previous);
     if (offsetM !== null) {
       return { offsetM, isContinuous: true };
     }
   }
-  const offsetM = projectPoint(route, sample.point, [0, Infinity], expectedOffsetM);
+  const offsetM = projectPoint(route, sample.point, [0, Infinity], previous);
   return offsetM === null ? null : { offsetM, isContinuous: false };
 }
 

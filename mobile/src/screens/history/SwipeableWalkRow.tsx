@@ -21,7 +21,7 @@ interface SwipeableWalkRowProps {
   onDelete: (entry: HistoryEntry) => void;
 }
 
-export const SwipeableWalkRow = memo(function SwipeableWalkRow({
+export const SwipeableWalkRow = memo(function SwipeableWalkRowView({
   entry,
   today,
   isFirst,
