@@ -1,15 +1,18 @@
 import type { RoutingClient } from '../src/api/routingClient';
+import { getHomePoint } from '../src/lib/geometry';
 import { DAILY_GOAL_RANGE, STRIDE_RANGE_M } from '../src/lib/settingRanges';
 import type { Repositories } from '../src/storage/types';
 import type { BrowserDatabase } from './browserDatabase';
 import { START_POSITION } from './device/deviceState';
 import { previewStore } from './previewStore';
+import { addSampleHistory, type SampleHistoryOptions } from './sampleHistory';
 
 /** Each action changes stored data behind the app's caches, so a page reload must follow. */
 export interface PreviewActions {
   /** Stores the default settings and grants both permissions. */
   skipOnboarding(): Promise<void>;
-  addSampleHistory(): Promise<void>;
+  /** Also skips onboarding if it is unfinished. */
+  addSampleHistory(options?: Pick<SampleHistoryOptions, 'strideM' | 'walks'>): Promise<void>;
   reset(): Promise<void>;
 }
 
@@ -33,8 +36,13 @@ export function createPreviewActions(
 
   return {
     skipOnboarding,
-    async addSampleHistory() {
-      await skipOnboarding();
+    async addSampleHistory(options) {
+      const settings = await repositories.settings.find();
+      if (!settings) {
+        await skipOnboarding();
+      }
+      const home = settings ? getHomePoint(settings) : START_POSITION;
+      await addSampleHistory({ ...options, repositories, router, home });
     },
     async reset() {
       await database.deleteFile();

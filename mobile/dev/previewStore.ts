@@ -3,8 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import { INITIAL_DEVICE_STATE, type DeviceState } from './device/deviceState';
 import type { PhoneModel } from './phone/phoneModels';
 
-export const PREVIEW_STORAGE_KEY = 'longway-preview';
-
 export interface PreviewState extends DeviceState {
   phoneModel: PhoneModel;
   hasKeyboard: boolean;
@@ -42,7 +40,7 @@ const INITIAL_PREVIEW_STATE: PreviewState = {
 /** The simulated phone. A page load stands for an app launch, so only process state is reset. */
 export const previewStore = createStore<PreviewState>()(
   persist(() => INITIAL_PREVIEW_STATE, {
-    name: PREVIEW_STORAGE_KEY,
+    name: 'longway-preview',
     partialize: state => ({ ...state, events: [], isForeground: true, isKeptAwake: false }),
   }),
 );

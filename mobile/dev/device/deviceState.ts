@@ -19,6 +19,8 @@ export type DeviceEvent =
 export interface DeviceState {
   todaySteps: number;
   isHealthStoreFailing: boolean;
+  /** Reads of this store stay pending until the value changes. */
+  blockedStore: 'health' | 'database' | null;
   stepPermission: StepPermission;
   /** The result of a request while `stepPermission` is undetermined. */
   stepPermissionAnswer: StepPermission;
@@ -49,6 +51,7 @@ export const START_POSITION: LonLat = [13.2625, 53.5575];
 export const INITIAL_DEVICE_STATE: DeviceState = {
   todaySteps: 6000,
   isHealthStoreFailing: false,
+  blockedStore: null,
   stepPermission: 'undetermined',
   stepPermissionAnswer: 'granted',
   locationPermission: 'undetermined',

@@ -11,9 +11,21 @@ export interface SimulatedServices extends Omit<Services, 'map' | 'random'> {
   router: FakeRouter;
 }
 
+async function waitUntilReadable(store: DeviceStore, name: 'health' | 'database'): Promise<void> {
+  while (store.getState().blockedStore === name) {
+    await new Promise<void>(resolve => {
+      const unsubscribe = store.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+}
+
 function createSimulatedSteps(store: DeviceStore): StepSource {
   return {
     async todaySteps() {
+      await waitUntilReadable(store, 'health');
       const { isHealthStoreFailing, stepPermission, todaySteps } = store.getState();
       if (isHealthStoreFailing) {
         throw new Error('Simulated health store failure');
@@ -58,6 +70,7 @@ async function openFaultyDatabase(
   const database = await openDatabase();
   return {
     async query(sql, parameters) {
+      await waitUntilReadable(store, 'database');
       throwOnFault('read');
       return database.query(sql, parameters);
     },

@@ -90,8 +90,9 @@ export function ControlPanel({ actions }: { actions: PreviewActions }) {
         </Section>
         <Section title="data">
           <SelectField label="Database" name="databaseFault" options={OPTIONS.DATABASE_FAULTS} />
+          <SelectField label="Reads hang" name="blockedStore" options={OPTIONS.BLOCKED_STORES} />
           <ActionButton label="Skip onboarding" action={actions.skipOnboarding} />
-          <ActionButton label="Add sample history" action={actions.addSampleHistory} />
+          <ActionButton label="Add sample history" action={() => actions.addSampleHistory()} />
           <ActionButton label="Reset everything" action={actions.reset} />
         </Section>
         <Section title="output">

@@ -63,3 +63,9 @@ export const DATABASE_FAULTS: Options<'databaseFault'> = [
   ['read', 'Reads fail'],
   ['write', 'Writes fail'],
 ];
+
+export const BLOCKED_STORES: Options<'blockedStore'> = [
+  [null, 'Never'],
+  ['health', 'Health'],
+  ['database', 'Database'],
+];
