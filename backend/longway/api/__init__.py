@@ -7,6 +7,7 @@ from longway.api.json_provider import OrjsonProvider
 from longway.api.schemas import ApiErrorSchema
 from longway.api.views import blueprint
 from longway.routing.limits import MAX_BODY_BYTES
+from longway.streets.graph_cache import GraphCache
 
 
 class LongwayApi(Api):
@@ -24,6 +25,7 @@ def register_api(app: Flask) -> None:
         COMPRESS_BR_LEVEL=1,
     )
     app.json = OrjsonProvider(app)
+    app.extensions["graph_cache"] = GraphCache()
     Compress(app)
     LongwayApi(app).register_blueprint(blueprint)
     register_error_handlers(app)

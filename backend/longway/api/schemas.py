@@ -57,7 +57,7 @@ class RouteRequestSchema(Schema):
 
     @post_load
     def create_request(self, data: dict[str, Floats], **kwargs: object) -> RouteRequest:
-        return RouteRequest(**data)
+        return RouteRequest(**{name: value for name, value in data.items() if value.size > 0})
 
 
 class RouteStepSchema(Schema):

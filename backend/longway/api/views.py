@@ -1,4 +1,4 @@
-from flask import Response, jsonify
+from flask import Response, current_app, jsonify
 from flask_smorest import Blueprint
 
 from longway.api.schemas import (
@@ -13,7 +13,9 @@ from longway.routing.limits import (
     MAX_START_SNAP_DISTANCE_M,
     MAX_TARGET_SNAP_DISTANCE_M,
 )
+from longway.routing.router import find_routes
 from longway.routing.types import RouteRequest
+from longway.streets.graph_cache import GraphCache
 
 blueprint = Blueprint("routing", __name__, description="Walking routes")
 
@@ -23,6 +25,11 @@ ROUTE_LIMITS = (
     f"within {MAX_TARGET_SNAP_DISTANCE_M} m. The body may be {MAX_BODY_BYTES} bytes."
 )
 UNAVAILABLE = "The database is down or holds no streets."
+
+
+def get_graph_cache() -> GraphCache:
+    graph_cache: GraphCache = current_app.extensions["graph_cache"]
+    return graph_cache
 
 
 @blueprint.post("/route")

@@ -1,0 +1,89 @@
+from dataclasses import dataclass
+from math import cos, pi, radians
+
+import numpy as np
+
+from longway.routing.types import Floats, Ints, Points
+
+EARTH_RADIUS_M = 6_371_008.8
+METRES_PER_DEGREE = EARTH_RADIUS_M * pi / 180
+POSITION_DECIMALS = 6
+MICRODEGREES_PER_DEGREE = 1_000_000
+
+
+@dataclass(frozen=True)
+class Bounds:
+    west: float
+    south: float
+    east: float
+    north: float
+
+    @classmethod
+    def from_positions(cls, positions: Floats) -> "Bounds":
+        longitudes, latitudes = positions.T.tolist()
+        return cls(min(longitudes), min(latitudes), max(longitudes), max(latitudes))
+
+    def pad(self, margin_m: float) -> "Bounds":
+        latitude_margin = margin_m / METRES_PER_DEGREE
+        longitude_margin = min(latitude_margin / cos(radians((self.south + self.north) / 2)), 360)
+        return Bounds(
+            self.west - longitude_margin,
+            self.south - latitude_margin,
+            self.east + longitude_margin,
+            self.north + latitude_margin,
+        )
+
+    def contains(self, position: Floats) -> bool:
+        longitude, latitude = position.tolist()
+        return bool(self.west <= longitude <= self.east and self.south <= latitude <= self.north)
+
+
+class Projection:
+    """Equirectangular projection about an origin, accurate to 0.3% within 10 km of it."""
+
+    def __init__(self, origin: Floats) -> None:
+        self._origin = origin
+        self._scale = METRES_PER_DEGREE * np.array([cos(radians(origin[1])), 1.0])
+
+    def project(self, positions: Floats) -> Points:
+        return ((positions - self._origin) * self._scale).view(np.complex128)[..., 0]
+
+    def unproject(self, points: Points) -> Floats:
+        return (to_columns(points) / self._scale + self._origin).round(POSITION_DECIMALS)
+
+
+def to_columns(points: Points) -> Floats:
+    return np.ascontiguousarray(points, dtype=np.complex128).view(np.float64).reshape(-1, 2)
+
+
+def measure_segments(positions: Floats) -> Floats:
+    """Return the length in metres between consecutive [longitude, latitude] rows."""
+    deltas = positions[1:] - positions[:-1]
+    deltas[:, 0] *= np.cos(np.radians(positions[1:, 1] - deltas[:, 1] / 2))
+    lengths: Floats = np.abs(deltas.view(np.complex128)[:, 0]) * METRES_PER_DEGREE
+    return lengths
+
+
+def accumulate_from_zero(values: Floats | Ints) -> np.ndarray:
+    totals = np.zeros(len(values) + 1, dtype=np.result_type(values, np.int64))
+    values.cumsum(out=totals[1:])
+    return totals
+
+
+def expand_ranges(starts: Ints, counts: Ints) -> Ints:
+    """Concatenate arange(start, start + count) for each start and count."""
+    offsets = accumulate_from_zero(counts)
+    indices: Ints = (starts - offsets[:-1]).repeat(counts) + np.arange(offsets[-1])
+    return indices
+
+
+def sample_segments(starts: Points, ends: Points, spacing_m: float) -> tuple[Points, Ints, Floats]:
+    """Cut each segment into equal pieces no longer than `spacing_m`.
+
+    Returns the midpoint, segment index and length of every piece.
+    """
+    counts = (np.abs(ends - starts) // spacing_m).astype(np.intp) + 1
+    segments = np.arange(len(starts)).repeat(counts)
+    pieces = ((ends - starts) / counts)[segments]
+    ranks = expand_ranges(np.zeros_like(counts), counts)
+    return starts[segments] + pieces * (ranks + 0.5), segments, np.abs(pieces)
