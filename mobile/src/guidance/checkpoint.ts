@@ -7,13 +7,7 @@ import { isActiveStatus } from './walkStatus';
 /** The stored format of `Walk.checkpoint`. A change to any of these types needs a new `version`. */
 interface Checkpoint extends Pick<
   GuidanceState,
-  | 'isPaused'
-  | 'clock'
-  | 'arrivalDurationMs'
-  | 'progress'
-  | 'directions'
-  | 'odometer'
-  | 'stepCounter'
+  'isPaused' | 'clock' | 'countdownMs' | 'progress' | 'directions' | 'odometer' | 'stepCounter'
 > {
   version: 1;
   lastSeen: { point: LonLat; timeMs: number };
@@ -25,14 +19,14 @@ export function readCheckpoint({ checkpoint }: Walk): Checkpoint | null {
 
 /** The walk's row as of `state`. */
 export function toWalkRecord(state: GuidanceState): Walk {
-  const { status, isPaused, clock, arrivalDurationMs, progress, directions } = state;
+  const { status, isPaused, clock, countdownMs, progress, directions } = state;
   const { odometer, stepCounter } = state;
   const { point, timeMs } = state.filter.estimate;
   const checkpoint: Checkpoint = {
     version: 1,
     isPaused,
     clock,
-    arrivalDurationMs,
+    countdownMs,
     progress,
     directions,
     odometer,
@@ -62,12 +56,12 @@ export function restoreGuidanceState(
   if (!checkpoint) {
     return initialState;
   }
-  const { isPaused, clock, arrivalDurationMs, progress, directions, odometer } = checkpoint;
+  const { isPaused, clock, countdownMs, progress, directions, odometer } = checkpoint;
   return {
     ...initialState,
     isPaused,
     clock,
-    arrivalDurationMs,
+    countdownMs,
     progress,
     directions,
     odometer,

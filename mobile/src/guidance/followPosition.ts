@@ -63,7 +63,6 @@ function finishLeg(state: GuidanceState, lastSeenAtMs: number): GuidanceState {
     ...state,
     status,
     legIndex: 1,
-    arrivalDurationMs: state.clock.durationMs,
     progress: createLegProgress(0, lastSeenAtMs),
     deviation: null,
     directions: createDirections(0, state.clock.nowMs),

@@ -6,6 +6,7 @@ import { createLegProgress, type LegProgress } from './legProgress';
 import type { Odometer } from './odometer';
 import { createPositionFilter, type Position, type PositionFilter } from './positionFilter';
 import { createStepCounter, getTotalSteps, type StepCounter, type StepLag } from './stepCounter';
+import { ARRIVAL_COUNTDOWN_S } from './thresholds';
 import type { WalkClock } from './walkClock';
 
 export interface GuidanceState {
@@ -20,8 +21,8 @@ export interface GuidanceState {
   isPaused: boolean;
   isOnline: boolean;
   clock: WalkClock;
-  /** The walk's duration at arrival, so that the countdown stops during a pause. */
-  arrivalDurationMs: number;
+  /** Runs down while the status is `arrived`. */
+  countdownMs: number;
   /** `accuracyM` is null until a fix follows the start or an interruption, which `timeMs` dates. */
   signal: { timeMs: number; accuracyM: number | null };
   filter: PositionFilter;
@@ -53,7 +54,7 @@ export function createGuidanceState(
     isPaused: false,
     isOnline: true,
     clock: { nowMs, durationMs: walk.durationS * 1000, unverifiedMs: 0 },
-    arrivalDurationMs: walk.durationS * 1000,
+    countdownMs: ARRIVAL_COUNTDOWN_S * 1000,
     signal: { timeMs: nowMs, accuracyM: null },
     filter: createPositionFilter(legs[legIndex].geometry[0], nowMs),
     displayPoint: null,

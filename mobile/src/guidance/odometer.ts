@@ -4,8 +4,9 @@ import { getMaxAdvanceM } from './legProgress';
 
 const MIN_DEADBAND_M = 15;
 const DEADBAND_ACCURACY_FACTOR = 3;
-/** Progress keeps its maximum, so GPS drift looks like a larger move back than forward. */
-const REVERSAL_DEADBAND_FACTOR = 1.5;
+/** A move that is backwards or slower than walking is more likely drift, and must be longer. */
+const DRIFT_DEADBAND_FACTOR = 2;
+const MIN_WALKING_SPEED_MPS = 0.8;
 /** A longer route distance that is also too fast for a walker means a shortcut was taken. */
 const MAX_ROUTE_TO_STRAIGHT_RATIO = 2;
 
@@ -50,9 +51,11 @@ export function updateOdometer(
   if (!anchor) {
     return flushOdometer(odometer, sample);
   }
+  const moveM = measureMoveM(anchor, sample);
+  const isSlow = moveM < (MIN_WALKING_SPEED_MPS * (sample.timeMs - anchor.timeMs)) / 1000;
   const isReversal = sample.progressM !== null && sample.progressM < (anchor.progressM ?? 0);
   const deadbandM =
     Math.max(MIN_DEADBAND_M, DEADBAND_ACCURACY_FACTOR * accuracyM) *
-    (isReversal ? REVERSAL_DEADBAND_FACTOR : 1);
-  return measureMoveM(anchor, sample) < deadbandM ? odometer : flushOdometer(odometer, sample);
+    (isSlow || isReversal ? DRIFT_DEADBAND_FACTOR : 1);
+  return moveM < deadbandM ? odometer : flushOdometer(odometer, sample);
 }

@@ -15,7 +15,7 @@ import { flushOdometer } from './odometer';
 import { applyFix, applySilence, isReliable, type PositionFilter } from './positionFilter';
 import { spliceLeg } from './spliceLeg';
 import { applyStepReading, updateStepLag, type StepReading } from './stepCounter';
-import { ARRIVAL_COUNTDOWN_S, WALK_EXPIRY_MS } from './thresholds';
+import { WALK_EXPIRY_MS } from './thresholds';
 import { advanceClock } from './walkClock';
 import { getNextStatus, isActiveStatus, type StatusTrigger } from './walkStatus';
 
@@ -33,10 +33,6 @@ export type GuidanceEvent =
   | { type: 'end' }
   | { type: 'recompute-succeeded'; route: Route }
   | { type: 'recompute-failed' };
-
-export function getCountdownMs({ clock, arrivalDurationMs }: GuidanceState): number {
-  return ARRIVAL_COUNTDOWN_S * 1000 - (clock.durationMs - arrivalDurationMs);
-}
 
 function applyTrigger(state: GuidanceState, trigger: StatusTrigger): GuidanceState {
   return { ...state, status: getNextStatus(state.status, trigger) };
@@ -151,7 +147,7 @@ function applyEvent(state: GuidanceState, event: GuidanceEvent): GuidanceState {
 
 /** The rules that depend on elapsed time, which run after every event. */
 function applyTimers(previous: GuidanceState): GuidanceState {
-  const isCountdownOver = previous.status === 'arrived' && getCountdownMs(previous) <= 0;
+  const isCountdownOver = previous.status === 'arrived' && previous.countdownMs <= 0;
   const state = isCountdownOver ? applyTrigger(previous, 'head-home') : previous;
   if (!isNavigating(state)) {
     return state;
@@ -180,5 +176,7 @@ export function reduceGuidance(
     return applyTrigger(state, 'expire');
   }
   const clock = advanceClock(state.clock, nowMs, state.isPaused);
-  return applyTimers(applyEvent({ ...state, clock }, event));
+  const countedMs = state.status === 'arrived' ? clock.durationMs - state.clock.durationMs : 0;
+  const countdownMs = state.countdownMs - countedMs;
+  return applyTimers(applyEvent({ ...state, clock, countdownMs }, event));
 }

@@ -10,7 +10,6 @@ import {
 } from '../guidance/guidanceState';
 import { findVertexIndex, getStepProgressM } from '../guidance/legProfile';
 import { isReliable } from '../guidance/positionFilter';
-import { getCountdownMs } from '../guidance/reduceGuidance';
 import { NO_FIX_TIMEOUT_MS } from '../guidance/thresholds';
 import type { LegPair } from '../lib/types';
 import { estimateDurationS } from '../planning/target';
@@ -92,7 +91,7 @@ export function toWalkView(
     walkSteps: getWalkSteps(state),
     stepsToGoal: getStepsToGoal(state),
     areStepsCatchingUp: state.stepLag.isLagging,
-    countdownS: status === 'arrived' ? Math.ceil(getCountdownMs(state) / 1000) : null,
+    countdownS: status === 'arrived' ? Math.ceil(state.countdownMs / 1000) : null,
     locationProblem: getLocationProblem(state, permission),
     routeStatus: getRouteStatus(state),
   });
