@@ -1,5 +1,5 @@
 import { createSeededRandom } from '../../test/seededRandom';
-import { createLine, createTrack } from '../../test/walkFixtures';
+import { createLine, createPlannedWalk, createTrack } from '../../test/walkFixtures';
 import { createRuler, measureLengthM } from '../lib/geometry';
 import { listSegments } from './streetMap';
 import { matchTrack } from './trackMatching';
@@ -20,10 +20,9 @@ function moveTrackPoint(point, eastM, northM) {
 
 /** Each path as its phase and its length to the nearest 100 m. */
 function describePaths(track, outbound = OUTBOUND, inbound = INBOUND) {
-  return matchTrack(outbound, inbound, track).map(({ phase, coordinates }) => [
-    phase,
-    100 * Math.round(measureLengthM(coordinates) / 100),
-  ]);
+  return matchTrack(createPlannedWalk({ outbound, inbound }).legs, track).map(
+    ({ phase, coordinates }) => [phase, 100 * Math.round(measureLengthM(coordinates) / 100)],
+  );
 }
 
 const BOTH_LEGS = [
@@ -45,7 +44,10 @@ it.each([1, 2, 3, 4, 5])(
     const random = createSeededRandom(seed);
     const getNoiseM = () => 30 * random() - 15;
     const track = FULL_TRACK.map(point => moveTrackPoint(point, getNoiseM(), getNoiseM()));
-    const lines = matchTrack(OUTBOUND, INBOUND, track).map(path => path.coordinates);
+    const lines = matchTrack(
+      createPlannedWalk({ outbound: OUTBOUND, inbound: INBOUND }).legs,
+      track,
+    ).map(path => path.coordinates);
     expect(listSegments(lines)).toEqual(listSegments([OUTBOUND, INBOUND]));
   },
 );

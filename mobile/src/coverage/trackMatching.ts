@@ -1,8 +1,15 @@
 import type CheapRuler from 'cheap-ruler';
-import { createRuler, toLonLat } from '../lib/geometry';
+import {
+  createLegProfile,
+  findVertexIndex,
+  getPointAt,
+  type LegProfile,
+} from '../guidance/legProfile';
+import { MAX_RELIABLE_ACCURACY_M, OFF_ROUTE_DISTANCE_M } from '../guidance/thresholds';
+import { toLonLat } from '../lib/geometry';
 import { simplifyLine } from '../lib/simplifyLine';
 import { splitRuns } from '../lib/splitRuns';
-import type { LonLat, Phase, TrackPoint } from '../lib/types';
+import type { LegPair, LonLat, Phase, TrackPoint } from '../lib/types';
 
 /** A stretch that was walked: part of a leg, or the track itself where it left the legs. */
 export interface WalkedPath {
@@ -10,9 +17,7 @@ export interface WalkedPath {
   coordinates: LonLat[];
 }
 
-const MAX_ACCURACY_M = 50;
 const MIN_SAMPLE_SPACING_M = 15;
-const MATCH_RADIUS_M = 30;
 const MAX_SPEED_M_PER_S = 2.5;
 /** Allows for position noise, and for the 25 m that arrival cuts from each leg at a destination. */
 const PROGRESS_TOLERANCE_M = 80;
@@ -28,11 +33,8 @@ const MIN_DETOUR_SAMPLE_COUNT = 4;
 const MAX_DETOUR_GAP_M = 80;
 const DETOUR_TOLERANCE_M = 6;
 
-interface MeasuredRoute {
-  ruler: CheapRuler;
-  vertices: LonLat[];
-  /** Distance along the route at each vertex. */
-  offsetsM: number[];
+/** Both legs as one line. */
+interface MeasuredRoute extends LegProfile {
   outboundLengthM: number;
 }
 
@@ -42,23 +44,21 @@ interface Sample {
 }
 
 interface Match extends Sample {
-  offsetM: number;
+  progressM: number;
 }
 
 type Interval = [startM: number, endM: number];
 
-function measureRoute(outbound: LonLat[], inbound: LonLat[]): MeasuredRoute {
-  const vertices = [...outbound, ...inbound];
-  const ruler = createRuler(vertices[0]);
-  const offsetsM = [0];
-  for (let index = 1; index < vertices.length; index++) {
-    offsetsM.push(offsetsM[index - 1] + ruler.distance(vertices[index - 1], vertices[index]));
-  }
-  return { ruler, vertices, offsetsM, outboundLengthM: offsetsM[outbound.length - 1] };
+function measureRoute([outbound, inbound]: LegPair): MeasuredRoute {
+  const profile = createLegProfile({
+    ...outbound,
+    geometry: [...outbound.geometry, ...inbound.geometry],
+  });
+  return { ...profile, outboundLengthM: profile.vertexDistancesM[outbound.geometry.length - 1] };
 }
 
 function sampleTrack(track: TrackPoint[], ruler: CheapRuler): Sample[] {
-  const accuratePoints = track.filter(({ accuracyM }) => accuracyM <= MAX_ACCURACY_M);
+  const accuratePoints = track.filter(({ accuracyM }) => accuracyM <= MAX_RELIABLE_ACCURACY_M);
   const samples: Sample[] = [];
   accuratePoints.forEach((trackPoint, index) => {
     const point = toLonLat(trackPoint);
@@ -70,21 +70,6 @@ function sampleTrack(track: TrackPoint[], ruler: CheapRuler): Sample[] {
   return samples;
 }
 
-/** The index of the segment that contains `offsetM`, by binary search. */
-function findSegmentIndex({ offsetsM }: MeasuredRoute, offsetM: number): number {
-  let low = 0;
-  let high = offsetsM.length - 2;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (offsetsM[middle] <= offsetM) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return low;
-}
-
 /** The best projection of `point` within `range`, or null if the route there is out of reach. */
 function projectPoint(
   route: MeasuredRoute,
@@ -92,32 +77,36 @@ function projectPoint(
   range: Interval,
   previous: Match | null,
 ): number | null {
-  const { ruler, vertices, offsetsM } = route;
-  const expectedOffsetM = previous ? previous.offsetM + ruler.distance(previous.point, point) : 0;
+  const { ruler, vertexDistancesM } = route;
+  const vertices = route.leg.geometry;
+  const expectedProgressM = previous
+    ? previous.progressM + ruler.distance(previous.point, point)
+    : 0;
   const headingDeg = previous && ruler.bearing(previous.point, point);
-  const lastIndex = findSegmentIndex(route, range[1]);
-  let bestOffsetM: number | null = null;
+  const lastIndex = Math.min(findVertexIndex(route, range[1]), vertices.length - 2);
+  let bestProgressM: number | null = null;
   let bestCost = Infinity;
-  for (let index = findSegmentIndex(route, range[0]); index <= lastIndex; index++) {
+  for (let index = findVertexIndex(route, range[0]); index <= lastIndex; index++) {
     const distanceM = ruler.pointToSegmentDistance(point, vertices[index], vertices[index + 1]);
-    if (distanceM > MATCH_RADIUS_M) {
+    if (distanceM > OFF_ROUTE_DISTANCE_M) {
       continue;
     }
     const { t } = ruler.pointOnLine([vertices[index], vertices[index + 1]], point);
-    const offsetM = offsetsM[index] + t * (offsetsM[index + 1] - offsetsM[index]);
+    const progressM =
+      vertexDistancesM[index] + t * (vertexDistancesM[index + 1] - vertexDistancesM[index]);
     const segmentBearingDeg = ruler.bearing(vertices[index], vertices[index + 1]);
     const isReverse =
       headingDeg !== null && Math.cos(((segmentBearingDeg - headingDeg) * Math.PI) / 180) < 0;
     const cost =
       distanceM +
-      PROGRESS_COST_WEIGHT * Math.abs(offsetM - expectedOffsetM) +
+      PROGRESS_COST_WEIGHT * Math.abs(progressM - expectedProgressM) +
       (isReverse ? REVERSE_DIRECTION_COST_M : 0);
-    if (cost < bestCost && offsetM >= range[0] && offsetM <= range[1]) {
-      bestOffsetM = offsetM;
+    if (cost < bestCost && progressM >= range[0] && progressM <= range[1]) {
+      bestProgressM = progressM;
       bestCost = cost;
     }
   }
-  return bestOffsetM;
+  return bestProgressM;
 }
 
 /** `isContinuous` is true if the route from `previous` to the match is walkable in the time. */
@@ -125,33 +114,27 @@ function matchSample(
   route: MeasuredRoute,
   sample: Sample,
   previous: Match | null,
-): { offsetM: number; isContinuous: boolean } | null {
+): { progressM: number; isContinuous: boolean } | null {
   if (previous) {
     const chordM = route.ruler.distance(previous.point, sample.point);
     const reachM = Math.max(chordM, (sample.timeS - previous.timeS) * MAX_SPEED_M_PER_S);
     const range: Interval = [
-      previous.offsetM - PROGRESS_TOLERANCE_M,
-      previous.offsetM + reachM + PROGRESS_TOLERANCE_M,
+      previous.progressM - PROGRESS_TOLERANCE_M,
+      previous.progressM + reachM + PROGRESS_TOLERANCE_M,
     ];
-    const offsetM = projectPoint(route, sample.point, range, previous);
-    if (offsetM !== null) {
-      return { offsetM, isContinuous: true };
+    const progressM = projectPoint(route, sample.point, range, previous);
+    if (progressM !== null) {
+      return { progressM, isContinuous: true };
     }
   }
-  const offsetM = projectPoint(route, sample.point, [0, Infinity], previous);
-  return offsetM === null ? null : { offsetM, isContinuous: false };
-}
-
-function getPointAt(route: MeasuredRoute, offsetM: number): LonLat {
-  const index = findSegmentIndex(route, offsetM);
-  const segment = route.vertices.slice(index, index + 2);
-  return route.ruler.along(segment, offsetM - route.offsetsM[index]);
+  const progressM = projectPoint(route, sample.point, [0, Infinity], previous);
+  return progressM === null ? null : { progressM, isContinuous: false };
 }
 
 function sliceRoute(route: MeasuredRoute, [startM, endM]: Interval): LonLat[] {
-  const { vertices, offsetsM } = route;
-  const innerVertices = vertices.filter(
-    (_, index) => offsetsM[index] > startM && offsetsM[index] < endM,
+  const { leg, vertexDistancesM } = route;
+  const innerVertices = leg.geometry.filter(
+    (_, index) => vertexDistancesM[index] > startM && vertexDistancesM[index] < endM,
   );
   return [getPointAt(route, startM), ...innerVertices, getPointAt(route, endM)];
 }
@@ -170,7 +153,7 @@ function mergeIntervals(intervals: Interval[]): Interval[] {
 }
 
 function toLegPaths(route: MeasuredRoute, intervals: Interval[]): WalkedPath[] {
-  const lengthM = route.offsetsM.at(-1)!;
+  const { lengthM } = route;
   return mergeIntervals(intervals)
     .filter(([startM, endM]) => endM - startM >= MIN_PATH_LENGTH_M)
     .flatMap(interval => {
@@ -190,13 +173,14 @@ function toLegPaths(route: MeasuredRoute, intervals: Interval[]): WalkedPath[] {
 function toDetourPaths(
   route: MeasuredRoute,
   detour: LonLat[],
-  exitOffsetM: number | undefined,
-  entryOffsetM: number | undefined,
+  exitProgressM: number | undefined,
+  entryProgressM: number | undefined,
 ): WalkedPath[] {
-  const toJoint = (offsetM?: number) => (offsetM === undefined ? [] : [getPointAt(route, offsetM)]);
-  const points = [...toJoint(exitOffsetM), ...detour, ...toJoint(entryOffsetM)];
+  const toJoint = (progressM?: number) =>
+    progressM === undefined ? [] : [getPointAt(route, progressM)];
+  const points = [...toJoint(exitProgressM), ...detour, ...toJoint(entryProgressM)];
   const runs = splitRuns(points, (from, to) => route.ruler.distance(from, to) > MAX_DETOUR_GAP_M);
-  const phase = (exitOffsetM ?? 0) < route.outboundLengthM ? 1 : 2;
+  const phase = (exitProgressM ?? 0) < route.outboundLengthM ? 1 : 2;
   return runs
     .filter(run => run.length >= MIN_DETOUR_SAMPLE_COUNT)
     .map(run => ({ phase, coordinates: simplifyLine(run, DETOUR_TOLERANCE_M) }));
@@ -206,12 +190,8 @@ function toDetourPaths(
  * Reduces `track`, oldest point first, to the paths that were walked. Where the track follows the
  * legs the paths have the legs' vertices, so that walks along one street yield identical segments.
  */
-export function matchTrack(
-  outbound: LonLat[],
-  inbound: LonLat[],
-  track: TrackPoint[],
-): WalkedPath[] {
-  const route = measureRoute(outbound, inbound);
+export function matchTrack(legs: LegPair, track: TrackPoint[]): WalkedPath[] {
+  const route = measureRoute(legs);
   const intervals: Interval[] = [];
   const detourPaths: WalkedPath[] = [];
   let previous: Match | null = null;
@@ -223,17 +203,20 @@ export function matchTrack(
       detour.push(sample.point);
       continue;
     }
-    const { offsetM, isContinuous } = match;
+    const { progressM, isContinuous } = match;
     if (detour.length >= MIN_DETOUR_SAMPLE_COUNT) {
-      detourPaths.push(...toDetourPaths(route, detour, previous?.offsetM, offsetM));
+      detourPaths.push(...toDetourPaths(route, detour, previous?.progressM, progressM));
     } else if (previous && isContinuous) {
-      intervals.push([Math.min(previous.offsetM, offsetM), Math.max(previous.offsetM, offsetM)]);
+      intervals.push([
+        Math.min(previous.progressM, progressM),
+        Math.max(previous.progressM, progressM),
+      ]);
     }
-    previous = { ...sample, offsetM };
+    previous = { ...sample, progressM };
     detour = [];
   }
   if (detour.length >= MIN_DETOUR_SAMPLE_COUNT) {
-    detourPaths.push(...toDetourPaths(route, detour, previous?.offsetM, undefined));
+    detourPaths.push(...toDetourPaths(route, detour, previous?.progressM, undefined));
   }
   return [...toLegPaths(route, intervals), ...detourPaths];
 }

@@ -71,10 +71,15 @@ async function saveEndedWalk(database: SqlDatabase, update: WalkUpdate): Promise
   }
   const lastStoredTime = storedTrack.at(-1)?.t ?? '';
   const track = [...storedTrack, ...trackPoints.filter(point => point.t > lastStoredTime)];
-  const lines = stored.legs.map(
-    storedLeg => (storedLeg.phase === leg?.phase ? leg : storedLeg).geometry,
+  const { legs } = stored;
+  if (leg) {
+    legs[leg.phase - 1] = leg;
+  }
+  const paths = matchTrack(legs, track);
+  const thumbnail = createThumbnail(
+    legs.map(({ geometry }) => geometry),
+    paths,
   );
-  const paths = matchTrack(lines[0], lines[1], track);
   const coverage = await prepareCoverageInsert(database, walk.id, paths);
   // The paths extend to the legs' ends, so they can be slightly longer than the measured distance.
   const newDistanceM = Math.min(coverage.newDistanceM, walk.actualDistanceM);
@@ -87,7 +92,7 @@ async function saveEndedWalk(database: SqlDatabase, update: WalkUpdate): Promise
         walk.id,
         getDayNumber(walk.startedAt),
         Number(hasGoodTrack(walk, track)),
-        JSON.stringify(createThumbnail(lines, paths)),
+        JSON.stringify(thumbnail),
       ],
     ],
     ...coverage.statements,
