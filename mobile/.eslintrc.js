@@ -34,7 +34,10 @@ module.exports = {
   root: true,
   extends: '@react-native',
   ignorePatterns: ['build/', 'src/api/schema.ts'],
-  rules: { curly: ['error', 'all'] },
+  rules: {
+    curly: ['error', 'all'],
+    'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+  },
   overrides: [
     {
       files: ['src/**'],

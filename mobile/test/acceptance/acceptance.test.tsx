@@ -86,7 +86,7 @@ it('check 6: offline, Start says that it needs a connection and creates no walk'
   await pressControl('Start Dynamic Walk');
 
   expect(screen.getByText('Needs a connection to plan a route')).toBeOnTheScreen();
-  expect(await countRows(services, 'Walk')).toBe(0);
+  expect(await countRows(services, 'walks')).toBe(0);
 });
 
 it('check 7: within 25 m of the destination the arrival sheet leads to phase 2', async () => {

@@ -14,7 +14,7 @@ interface RouteLineProps {
   isDimmed?: boolean;
 }
 
-export const RouteLine = memo(function RouteLine({
+export const RouteLine = memo(function RouteLineLayers({
   coordinates,
   color,
   width = 5,

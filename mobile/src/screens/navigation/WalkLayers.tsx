@@ -47,7 +47,7 @@ function PositionMarker(): ReactElement | null {
 }
 
 /** The lines and markers of the active walk. A fix re-renders only the position marker. */
-export const WalkLayers = memo(function WalkLayers() {
+export const WalkLayers = memo(function WalkLayerGroup() {
   const { walk, legs, phase } = useWalkView(view => ({
     walk: view.walk,
     legs: view.legs,

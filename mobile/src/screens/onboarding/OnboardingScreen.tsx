@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSettings } from '../../context/AppDataContext';
 import { useHomePoint } from '../../hooks/useHomePoint';
+import type { LonLat } from '../../lib/types';
 import type { Pager } from './OnboardingPage';
 import { LocationAccessPage, StepAccessPage } from './permissionPages';
 import { GoalPage, HomePointPage, IdeaPage } from './setupPages';
@@ -37,10 +38,10 @@ export function OnboardingScreen(): ReactElement {
     },
   });
 
-  function finishOnboarding(): void {
-    if (homeSelection.point) {
-      const [homeLon, homeLat] = homeSelection.point;
-      updateSettings({ dailyGoal, homeLon, homeLat, onboarded: true });
+  async function finishOnboarding([homeLon, homeLat]: LonLat): Promise<void> {
+    // Setting `onboarded` leaves this screen at once, so it waits until the choices are saved.
+    if (await updateSettings({ dailyGoal, homeLon, homeLat })) {
+      await updateSettings({ onboarded: true });
     }
   }
 

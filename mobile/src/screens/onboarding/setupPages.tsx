@@ -6,6 +6,7 @@ import { Stepper } from '../../components/Stepper';
 import type { HomePointSelection } from '../../hooks/useHomePoint';
 import { formatCount } from '../../lib/format';
 import { DAILY_GOAL_RANGE } from '../../lib/settingRanges';
+import type { LonLat } from '../../lib/types';
 import { RADII, SPACING } from '../../theme/tokens';
 import { FRAME_STYLE } from './Illustration';
 import { GoalIllustration, IdeaIllustration } from './illustrations';
@@ -52,19 +53,19 @@ export function GoalPage({ pager, dailyGoal, onChange }: GoalPageProps): ReactEl
 interface HomePointPageProps {
   pager: Pager;
   selection: HomePointSelection;
-  onFinish: () => void;
+  onFinish: (home: LonLat) => void;
 }
 
 export function HomePointPage({ pager, selection, onFinish }: HomePointPageProps): ReactElement {
-  const hasPoint = selection.point !== null;
+  const { point } = selection;
   return (
     <OnboardingPage
       pager={pager}
       illustration={<HomePointMap selection={selection} style={FRAME_STYLE} />}
       title="Where is home"
       punctuation="?"
-      body={`Every walk ends here. Press and hold the map to ${hasPoint ? 'move' : 'drop'} the pin.`}
-      action={{ label: 'Finish', isDisabled: !hasPoint, onPress: onFinish }}>
+      body={`Every walk ends here. Press and hold the map to ${point ? 'move' : 'drop'} the pin.`}
+      action={{ label: 'Finish', isDisabled: !point, onPress: () => point && onFinish(point) }}>
       <CurrentLocationButton selection={selection} />
     </OnboardingPage>
   );
