@@ -6,6 +6,7 @@ import './keepAwake';
 import './location';
 import './maps';
 import './netInfo';
+import './networking';
 import './share';
 import './speech';
 import './sqlite';

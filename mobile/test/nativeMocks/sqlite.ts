@@ -38,7 +38,16 @@ class SqliteMock {
 
 export const sqliteMock = installNativeModule('SQLite', SqliteMock);
 
+// The library captures `setImmediate` at import. On the phone that is a microtask.
+const nodeSetImmediate = global.setImmediate;
+global.setImmediate = callback => Promise.resolve().then(callback);
+const { SQLitePlugin } = require('react-native-sqlite-storage/lib/sqlite.core');
+global.setImmediate = nodeSetImmediate;
+
+// Compiling the engine takes real time, which a test on a fake clock does not wait for.
+beforeAll(() => createSqlJsDatabase());
+
 // The library remembers its open databases for the lifetime of the JavaScript runtime.
 beforeEach(() => {
-  require('react-native-sqlite-storage/lib/sqlite.core').SQLitePlugin.prototype.openDBs = {};
+  SQLitePlugin.prototype.openDBs = {};
 });
