@@ -86,7 +86,7 @@ export function Stepper({
       />
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuenow={Math.round((value - range.min) / range.step)}
         aria-valuetext={valueText}
