@@ -1,9 +1,10 @@
 import { memo, type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import MapView, { type LatLng, Marker, Polyline, type Region } from 'react-native-maps';
+import type { Bounds } from '../../history/bounds';
 import type { LonLat } from '../../lib/types';
 import type { MapComponents, MapLineProps, MapMarkerProps, MapViewProps } from '../map';
-import { type Bounds, getCameraBounds } from './cameraBounds';
+import { getCameraBounds } from './cameraBounds';
 
 function toLatLng([longitude, latitude]: LonLat): LatLng {
   return { latitude, longitude };

@@ -1,8 +1,7 @@
+import { type Bounds, getBounds } from '../../history/bounds';
 import { createRuler } from '../../lib/geometry';
 import type { LonLat } from '../../lib/types';
 import type { MapCamera } from '../map';
-
-export type Bounds = [west: number, south: number, east: number, north: number];
 
 /** MapKit zooms in without limit on a single point, and ignores the padding. */
 const MIN_FIT_RADIUS_M = 60;
@@ -11,21 +10,15 @@ const CENTER_HALF_HEIGHT_M = 1;
 const MAX_MERCATOR_LAT_DEG = 85;
 
 function getFitBounds(coordinates: LonLat[]): Bounds {
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lon, lat] of coordinates) {
-    west = Math.min(west, lon);
-    south = Math.min(south, lat);
-    east = Math.max(east, lon);
-    north = Math.max(north, lat);
-  }
+  const [west, south, east, north] = getBounds(coordinates);
   const center: LonLat = [(west + east) / 2, (south + north) / 2];
-  const minimum = createRuler(center).bufferPoint(center, MIN_FIT_RADIUS_M);
-  return [
-    Math.min(west, minimum[0]),
-    Math.min(south, minimum[1]),
-    Math.max(east, minimum[2]),
-    Math.max(north, minimum[3]),
-  ];
+  const ruler = createRuler(center);
+  return getBounds([
+    [west, south],
+    [east, north],
+    ruler.offset(center, -MIN_FIT_RADIUS_M, -MIN_FIT_RADIUS_M),
+    ruler.offset(center, MIN_FIT_RADIUS_M, MIN_FIT_RADIUS_M),
+  ]);
 }
 
 function getCenterBounds(center: LonLat, widthM: number): Bounds {
