@@ -44,3 +44,10 @@ export const previewStore = createStore<PreviewState>()(
     partialize: state => ({ ...state, events: [], isForeground: true, isKeptAwake: false }),
   }),
 );
+
+/** Applies `change` as another app would: this app leaves the foreground, then returns to it. */
+export function setStateInBackground(change: Partial<PreviewState>): void {
+  const { isForeground } = previewStore.getState();
+  previewStore.setState({ ...change, isForeground: false });
+  previewStore.setState({ isForeground });
+}

@@ -2,10 +2,12 @@ import type { FeatureCollection } from 'geojson';
 import { LngLatBounds, Map as MapLibreMap, type GeoJSONSource } from 'maplibre-gl';
 import type { MapCamera, MapLineProps, MapPadding } from '../../src/device/map';
 import type { LonLat } from '../../src/lib/types';
+import { START_POSITION } from '../device/deviceState';
 import { createMapStyle, LINE_SOURCE_ID } from './mapStyle';
 
 const EQUATOR_LENGTH_M = 40_075_017;
 const TILE_SIZE = 512;
+const INITIAL_ZOOM = 12;
 const MAX_FIT_ZOOM = 17;
 const CAMERA_ANIMATION_MS = 350;
 const LONG_PRESS_MS = 500;
@@ -55,6 +57,8 @@ export function createMapController(
 ): MapController {
   const map = new MapLibreMap({
     container,
+    center: START_POSITION,
+    zoom: INITIAL_ZOOM,
     interactive: isInteractive,
     attributionControl: false,
     dragRotate: false,
@@ -86,7 +90,10 @@ export function createMapController(
 
   function updateLines(): void {
     isLineUpdateQueued = false;
-    map.getSource<GeoJSONSource>(LINE_SOURCE_ID)?.setData(getLineFeatures());
+    // A map has no style before `setAppearance` and after its removal.
+    if (map.style) {
+      map.getSource<GeoJSONSource>(LINE_SOURCE_ID)?.setData(getLineFeatures());
+    }
     // Exposes the canvas contents to browser tests.
     const colors = new Set([...lines].map(line => line.color));
     container.setAttribute('data-line-colors', [...colors].join(' '));

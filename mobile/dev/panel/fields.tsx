@@ -1,11 +1,24 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { previewStore, type PreviewState } from '../previewStore';
+import { previewStore, setStateInBackground, type PreviewState } from '../previewStore';
 import type { Options } from './options';
 
 type FlagName = {
   [Name in keyof PreviewState]: PreviewState[Name] extends boolean ? Name : never;
 }[keyof PreviewState];
+
+/** A phone does not notify the app of these; the app rereads them on its return to the foreground. */
+const POLLED_FIELDS = [
+  'todaySteps',
+  'stepPermission',
+  'locationPermission',
+  'isHealthStoreFailing',
+];
+
+function setField<Name extends keyof PreviewState>(name: Name, value: PreviewState[Name]): void {
+  const setState = POLLED_FIELDS.includes(name) ? setStateInBackground : previewStore.setState;
+  setState({ [name]: value });
+}
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
@@ -32,7 +45,7 @@ export function SwitchField({ label, name, isInverted = false }: SwitchFieldProp
         type="checkbox"
         role="switch"
         checked={value !== isInverted}
-        onChange={() => previewStore.setState({ [name]: !value })}
+        onChange={() => setField(name, !value)}
       />
     </label>
   );
@@ -55,7 +68,7 @@ export function SelectField<Name extends keyof PreviewState>({
       {label}
       <select
         value={options.findIndex(([optionValue]) => optionValue === value)}
-        onChange={event => previewStore.setState({ [name]: options[+event.target.value][0] })}>
+        onChange={event => setField(name, options[+event.target.value][0])}>
         {options.map(([, optionLabel], index) => (
           <option key={optionLabel} value={index}>
             {optionLabel}
@@ -76,7 +89,7 @@ export function StepsField() {
         min={0}
         step={100}
         value={String(todaySteps)}
-        onChange={event => previewStore.setState({ todaySteps: Math.max(0, +event.target.value) })}
+        onChange={event => setField('todaySteps', Math.max(0, +event.target.value))}
       />
     </label>
   );

@@ -1,0 +1,52 @@
+import { forceShortestRoutes, holdRouteRequests } from '../support/routeInterception';
+import type { Tour } from './tour';
+
+const BERLIN: [number, number] = [13.405, 52.52];
+
+export const tourRoutePlanning: Tour = async (preview, visit) => {
+  await preview.skipOnboarding();
+  let releaseRequests = await holdRouteRequests(preview.page);
+  await preview.press('Start Dynamic Walk');
+  await visit('route-generating', 'Finding your walk');
+  releaseRequests();
+
+  await preview.press('Change route style');
+  await visit('route-style-dialog', 'Plan a new route');
+  await preview.press('Keep this one');
+  releaseRequests = await holdRouteRequests(preview.page);
+  await preview.press('Regenerate');
+  await visit('route-regenerating', '5 of 5');
+  releaseRequests();
+
+  for (const remainingCount of [4, 3, 2, 1, 0]) {
+    await preview.expectText(`${remainingCount} of 5`);
+    await preview.press('Regenerate');
+  }
+  await visit('route-limit-reached', /Wait \d+ minutes/);
+
+  await forceShortestRoutes(preview.page);
+  await preview.press('Cancel', 'Start Dynamic Walk');
+  await visit('route-amber', 'The closest match here');
+};
+
+export const tourRouteErrors: Tour = async (preview, visit) => {
+  await preview.skipOnboarding({ isRouterFake: true, routerFailure: 'timeout' });
+  await preview.press('Start Dynamic Walk');
+  await visit('route-timeout', 'That took too long');
+  for (const [routerFailure, expectedText] of [
+    ['server-error', 'The planner is down'],
+    ['unreachable', 'No answer'],
+    ['no-route', 'No route found'],
+    ['outside-coverage', 'Change home'],
+  ] as const) {
+    await preview.setState({ routerFailure });
+    await preview.press('Retry');
+    await visit(`route-${routerFailure}`, expectedText);
+  }
+
+  await preview.relaunch({ isRouterFake: false, position: BERLIN });
+  await preview.press('Start Dynamic Walk');
+  await visit('route-far-from-home', 'Far from home');
+  await preview.press('Loop from here');
+  await visit('route-start-outside-coverage', 'Off the map');
+};
