@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner as PaperBanner } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RADII, SPACING } from '../../theme/tokens';
 import { TONE_COLORS } from '../../theme/tones';
@@ -27,6 +28,7 @@ export function Banner({
   const { colors } = useTheme();
   const isStacked = useIsLargeText();
   const { background, foreground } = TONE_COLORS[tone];
+  useAnnouncement(detail === undefined ? title : `${title} ${detail}`);
 
   return (
     <View

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { Title } from '../../components/Title';
 import { useSettings, useWalkSession } from '../../context/AppDataContext';
 import { ARRIVAL_COUNTDOWN_S } from '../../guidance/thresholds';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatDistance, formatQuantity } from '../../lib/format';
 import { SPACING } from '../../theme/tokens';
 import { useWalkView } from './useWalkView';
@@ -24,9 +25,7 @@ export function ArrivalSheet({ onHeightChange }: ArrivalSheetProps): ReactElemen
     walkSteps: view.walkSteps,
     returnDistanceM: view.legs[1].distanceM,
   }));
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility('You made it. The way home starts shortly.');
-  }, []);
+  useAnnouncement('You made it. The way home starts shortly.');
 
   return (
     <Sheet

@@ -1,5 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Banner, type BannerProps } from '../../components/Banner';
 import { useWalkSession } from '../../context/AppDataContext';
@@ -64,11 +63,6 @@ function selectNotice({
 export function WalkNotice(): ReactElement | null {
   const notice = useStore(useWalkSession().store, selectNotice);
   const openSettings = useOpenSettings(useServices().location);
-  useEffect(() => {
-    if (notice !== null) {
-      AccessibilityInfo.announceForAccessibility(NOTICES[notice].title);
-    }
-  }, [notice]);
 
   if (notice === null) {
     return null;

@@ -7,6 +7,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
 import { Title } from '../../components/Title';
 import { useSettings } from '../../context/AppDataContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatCount, formatDistance } from '../../lib/format';
 import { MAX_REGENERATIONS } from '../../planning/regenerateLimit';
 import { estimateDistanceM } from '../../planning/target';
@@ -54,6 +55,8 @@ export function ProblemSheet({
   onHeightChange,
 }: ProblemSheetProps): ReactElement {
   const { units } = useSettings().settings;
+  const description = describeProblem(problem, units);
+  useAnnouncement(`${description.title}. ${description.message}`);
   const secondaryAction: ButtonProps =
     problem.kind === 'home-not-covered'
       ? { label: 'Change home', onPress: onChangeHome }
@@ -72,8 +75,8 @@ export function ProblemSheet({
           <Button {...primaryAction} />
         </ButtonRow>
       }>
-      <View role="alert" style={styles.problem}>
-        <StatusMessage tone="warning" {...describeProblem(problem, units)} />
+      <View style={styles.problem}>
+        <StatusMessage tone="warning" {...description} />
       </View>
     </Sheet>
   );
