@@ -20,7 +20,7 @@ function moveTrackPoint(point, eastM, northM) {
 
 /** Each path as its phase and its length to the nearest 100 m. */
 function describePaths(track, outbound = OUTBOUND, inbound = INBOUND) {
-  return matchTrack(createPlannedWalk({ outbound, inbound }).legs, track).map(
+  return matchTrack(createPlannedWalk({ outbound, inbound }).legs, STARTED_AT, track).map(
     ({ phase, coordinates }) => [phase, 100 * Math.round(measureLengthM(coordinates) / 100)],
   );
 }
@@ -46,6 +46,7 @@ it.each([1, 2, 3, 4, 5])(
     const track = FULL_TRACK.map(point => moveTrackPoint(point, getNoiseM(), getNoiseM()));
     const lines = matchTrack(
       createPlannedWalk({ outbound: OUTBOUND, inbound: INBOUND }).legs,
+      STARTED_AT,
       track,
     ).map(path => path.coordinates);
     expect(listSegments(lines)).toEqual(listSegments([OUTBOUND, INBOUND]));
@@ -88,6 +89,10 @@ it('does not bridge a gap that was crossed faster than walking speed', () => {
     [1, 400],
     [2, 1200],
   ]);
+});
+
+it('covers the start of the route when the first fix comes late', () => {
+  expect(describePaths(FULL_TRACK.slice(20))).toEqual(BOTH_LEGS);
 });
 
 it('ignores an outlier', () => {

@@ -19,6 +19,8 @@ export interface WalkedPath {
 
 const MIN_SAMPLE_SPACING_M = 15;
 const MAX_SPEED_M_PER_S = 2.5;
+/** A gap up to this length is bridged whatever its duration, since fixes can arrive in bursts. */
+const MAX_SHORT_GAP_M = 200;
 /** Allows for position noise, and for the 25 m that arrival cuts from each leg at a destination. */
 const PROGRESS_TOLERANCE_M = 80;
 /** Cost per metre of deviation from the expected progress, relative to a metre off the line. */
@@ -75,14 +77,12 @@ function projectPoint(
   route: MeasuredRoute,
   point: LonLat,
   range: Interval,
-  previous: Match | null,
+  previous: Match,
 ): number | null {
   const { ruler, vertexDistancesM } = route;
   const vertices = route.leg.geometry;
-  const expectedProgressM = previous
-    ? previous.progressM + ruler.distance(previous.point, point)
-    : 0;
-  const headingDeg = previous && ruler.bearing(previous.point, point);
+  const expectedProgressM = previous.progressM + ruler.distance(previous.point, point);
+  const headingDeg = ruler.bearing(previous.point, point);
   const lastIndex = Math.min(findVertexIndex(route, range[1]), vertices.length - 2);
   let bestProgressM: number | null = null;
   let bestCost = Infinity;
@@ -95,8 +95,7 @@ function projectPoint(
     const progressM =
       vertexDistancesM[index] + t * (vertexDistancesM[index + 1] - vertexDistancesM[index]);
     const segmentBearingDeg = ruler.bearing(vertices[index], vertices[index + 1]);
-    const isReverse =
-      headingDeg !== null && Math.cos(((segmentBearingDeg - headingDeg) * Math.PI) / 180) < 0;
+    const isReverse = Math.cos(((segmentBearingDeg - headingDeg) * Math.PI) / 180) < 0;
     const cost =
       distanceM +
       PROGRESS_COST_WEIGHT * Math.abs(progressM - expectedProgressM) +
@@ -113,22 +112,17 @@ function projectPoint(
 function matchSample(
   route: MeasuredRoute,
   sample: Sample,
-  previous: Match | null,
+  previous: Match,
 ): { progressM: number; isContinuous: boolean } | null {
-  if (previous) {
-    const chordM = route.ruler.distance(previous.point, sample.point);
-    const reachM = Math.max(chordM, (sample.timeS - previous.timeS) * MAX_SPEED_M_PER_S);
-    const range: Interval = [
-      previous.progressM - PROGRESS_TOLERANCE_M,
-      previous.progressM + reachM + PROGRESS_TOLERANCE_M,
-    ];
-    const progressM = projectPoint(route, sample.point, range, previous);
-    if (progressM !== null) {
-      return { progressM, isContinuous: true };
-    }
-  }
-  const progressM = projectPoint(route, sample.point, [0, Infinity], previous);
-  return progressM === null ? null : { progressM, isContinuous: false };
+  const shortGapM = Math.min(route.ruler.distance(previous.point, sample.point), MAX_SHORT_GAP_M);
+  const reachM = Math.max(shortGapM, (sample.timeS - previous.timeS) * MAX_SPEED_M_PER_S);
+  const range: Interval = [
+    previous.progressM - PROGRESS_TOLERANCE_M,
+    previous.progressM + reachM + PROGRESS_TOLERANCE_M,
+  ];
+  const reachedM = projectPoint(route, sample.point, range, previous);
+  const progressM = reachedM ?? projectPoint(route, sample.point, [0, Infinity], previous);
+  return progressM === null ? null : { progressM, isContinuous: reachedM !== null };
 }
 
 function sliceRoute(route: MeasuredRoute, [startM, endM]: Interval): LonLat[] {
@@ -173,14 +167,13 @@ function toLegPaths(route: MeasuredRoute, intervals: Interval[]): WalkedPath[] {
 function toDetourPaths(
   route: MeasuredRoute,
   detour: LonLat[],
-  exitProgressM: number | undefined,
-  entryProgressM: number | undefined,
+  exitProgressM: number,
+  entryProgressM?: number,
 ): WalkedPath[] {
-  const toJoint = (progressM?: number) =>
-    progressM === undefined ? [] : [getPointAt(route, progressM)];
-  const points = [...toJoint(exitProgressM), ...detour, ...toJoint(entryProgressM)];
+  const entryPoints = entryProgressM === undefined ? [] : [getPointAt(route, entryProgressM)];
+  const points = [getPointAt(route, exitProgressM), ...detour, ...entryPoints];
   const runs = splitRuns(points, (from, to) => route.ruler.distance(from, to) > MAX_DETOUR_GAP_M);
-  const phase = (exitProgressM ?? 0) < route.outboundLengthM ? 1 : 2;
+  const phase = exitProgressM < route.outboundLengthM ? 1 : 2;
   return runs
     .filter(run => run.length >= MIN_DETOUR_SAMPLE_COUNT)
     .map(run => ({ phase, coordinates: simplifyLine(run, DETOUR_TOLERANCE_M) }));
@@ -190,11 +183,16 @@ function toDetourPaths(
  * Reduces `track`, oldest point first, to the paths that were walked. Where the track follows the
  * legs the paths have the legs' vertices, so that walks along one street yield identical segments.
  */
-export function matchTrack(legs: LegPair, track: TrackPoint[]): WalkedPath[] {
+export function matchTrack(legs: LegPair, startedAt: string, track: TrackPoint[]): WalkedPath[] {
   const route = measureRoute(legs);
   const intervals: Interval[] = [];
   const detourPaths: WalkedPath[] = [];
-  let previous: Match | null = null;
+  // A walk begins at the start of its route, which covers the wait for the first fix.
+  let previous: Match = {
+    point: legs[0].geometry[0],
+    timeS: Date.parse(startedAt) / 1000,
+    progressM: 0,
+  };
   let detour: LonLat[] = [];
 
   for (const sample of sampleTrack(track, route.ruler)) {
@@ -205,8 +203,8 @@ export function matchTrack(legs: LegPair, track: TrackPoint[]): WalkedPath[] {
     }
     const { progressM, isContinuous } = match;
     if (detour.length >= MIN_DETOUR_SAMPLE_COUNT) {
-      detourPaths.push(...toDetourPaths(route, detour, previous?.progressM, progressM));
-    } else if (previous && isContinuous) {
+      detourPaths.push(...toDetourPaths(route, detour, previous.progressM, progressM));
+    } else if (isContinuous) {
       intervals.push([
         Math.min(previous.progressM, progressM),
         Math.max(previous.progressM, progressM),
@@ -216,7 +214,7 @@ export function matchTrack(legs: LegPair, track: TrackPoint[]): WalkedPath[] {
     detour = [];
   }
   if (detour.length >= MIN_DETOUR_SAMPLE_COUNT) {
-    detourPaths.push(...toDetourPaths(route, detour, previous?.progressM, undefined));
+    detourPaths.push(...toDetourPaths(route, detour, previous.progressM));
   }
   return [...toLegPaths(route, intervals), ...detourPaths];
 }

@@ -72,10 +72,11 @@ async function saveEndedWalk(database: SqlDatabase, update: WalkUpdate): Promise
   const lastStoredTime = storedTrack.at(-1)?.t ?? '';
   const track = [...storedTrack, ...trackPoints.filter(point => point.t > lastStoredTime)];
   const { legs } = stored;
+  const startedAt = walk.startedAt ?? walk.createdAt;
   if (leg) {
     legs[leg.phase - 1] = leg;
   }
-  const paths = matchTrack(legs, track);
+  const paths = matchTrack(legs, startedAt, track);
   const thumbnail = createThumbnail(
     legs.map(({ geometry }) => geometry),
     paths,
@@ -90,7 +91,7 @@ async function saveEndedWalk(database: SqlDatabase, update: WalkUpdate): Promise
       'INSERT INTO walk_results (walkId, startDay, isStrideSample, thumbnail) VALUES (?, ?, ?, ?)',
       [
         walk.id,
-        getDayNumber(walk.startedAt),
+        getDayNumber(startedAt),
         Number(hasGoodTrack(walk, track)),
         JSON.stringify(thumbnail),
       ],

@@ -12,8 +12,8 @@ import { type HistoryFigures, useStreetMap } from './historyQueries';
 import { StreetMap } from './StreetMap';
 import { WeekStats } from './WeekStats';
 
-const MAP_HEIGHT = 190;
-const MAP_PADDING = { top: SPACING.md, right: SPACING.md, bottom: SPACING.md, left: SPACING.md };
+const MAP_HEIGHT = 200;
+const MAP_PADDING = { top: SPACING.md, right: SPACING.md, bottom: SPACING.xl, left: SPACING.md };
 
 interface OverviewCardProps {
   figures: HistoryFigures;

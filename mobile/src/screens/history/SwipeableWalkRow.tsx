@@ -1,6 +1,7 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { Divider } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -8,6 +9,32 @@ import type { HistoryEntry } from '../../storage/types';
 import { PRESSED_OPACITY, RADII, SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { WalkRow } from './WalkRow';
+
+interface DeleteActionProps {
+  progress: SharedValue<number>;
+  isEnabled: boolean;
+  onPress: () => void;
+}
+
+function DeleteAction({ progress, isEnabled, onPress }: DeleteActionProps): ReactElement {
+  const styles = useStyles();
+  // Behind a closed row, the fill would show as a fringe at the card's rounded corners.
+  const visibility = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
+  return (
+    <Animated.View aria-hidden={!isEnabled} style={visibility}>
+      <Pressable
+        role="button"
+        disabled={!isEnabled}
+        onPress={onPress}
+        style={({ pressed }) => [styles.action, pressed && styles.pressed]}>
+        <Icon name="trash-can-outline" color="onError" />
+        <Text variant="badge" color="onError">
+          Delete
+        </Text>
+      </Pressable>
+    </Animated.View>
+  );
+}
 
 interface SwipeableWalkRowProps {
   entry: HistoryEntry;
@@ -35,18 +62,8 @@ export const SwipeableWalkRow = memo(function SwipeableWalkRowView({
   const swipeable = useRef<SwipeableMethods>(null);
   useEffect(() => (isSwiped ? swipeable.current?.close : undefined), [isSwiped]);
 
-  const renderDeleteAction = () => (
-    <Pressable
-      role="button"
-      aria-hidden={!isSwiped}
-      disabled={!isSwiped}
-      onPress={() => onDelete(entry)}
-      style={({ pressed }) => [styles.action, pressed && styles.pressed]}>
-      <Icon name="trash-can-outline" color="onError" />
-      <Text variant="badge" color="onError">
-        Delete
-      </Text>
-    </Pressable>
+  const renderDeleteAction = (progress: SharedValue<number>) => (
+    <DeleteAction progress={progress} isEnabled={isSwiped} onPress={() => onDelete(entry)} />
   );
 
   return (
@@ -57,11 +74,12 @@ export const SwipeableWalkRow = memo(function SwipeableWalkRowView({
         overshootRight={false}
         renderRightActions={renderDeleteAction}
         onSwipeableOpenStartDrag={() => onSwipeChange(entry.id, true)}
-        onSwipeableWillClose={() => onSwipeChange(entry.id, false)}>
+        onSwipeableWillOpen={() => onSwipeChange(entry.id, true)}
+        onSwipeableClose={() => onSwipeChange(entry.id, false)}>
         <WalkRow
           entry={entry}
           today={today}
-          onPress={() => onPress(entry)}
+          onPress={() => !isSwiped && onPress(entry)}
           onDelete={() => onDelete(entry)}
         />
       </Swipeable>
@@ -74,6 +92,7 @@ const useStyles = createThemedStyles(colors => ({
   first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   action: {
+    flex: 1,
     minWidth: 88,
     alignItems: 'center',
     justifyContent: 'center',

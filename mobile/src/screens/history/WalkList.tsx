@@ -87,7 +87,7 @@ export function WalkList({
         <Dialog
           isVisible={confirmation.isVisible}
           title="Delete this walk"
-          message={`${formatStartTime(confirmation.entry.startedAt, today)}. Its route and note leave your history and your map for good.`}
+          message={`${formatStartTime(confirmation.entry.startedAt, today)}. It will be removed from your history and your map. This cannot be undone.`}
           confirmLabel="Delete walk"
           isDestructive
           onConfirm={() => {

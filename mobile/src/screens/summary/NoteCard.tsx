@@ -85,10 +85,11 @@ const useStyles = createThemedStyles(colors => ({
   editing: { borderColor: colors.accent },
   input: {
     ...TYPOGRAPHY.body,
-    minHeight: MIN_TOUCH_TARGET,
+    minHeight: 3 * TYPOGRAPHY.body.lineHeight,
     // Longer notes scroll, which keeps "Save note" above the keyboard.
-    maxHeight: 120,
-    paddingTop: 14,
+    maxHeight: 5 * TYPOGRAPHY.body.lineHeight,
+    marginTop: SPACING.md,
+    paddingTop: 0,
     paddingHorizontal: SPACING.lg,
     color: colors.textPrimary,
     outlineWidth: 0,

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ButtonRow } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/IconDisc';
 import { Text } from '../../components/Text';
@@ -49,14 +49,24 @@ export function StrideOfferCard(): ReactElement | null {
         <View style={styles.details}>
           <Text variant="heading">Your stride measures {offered}</Text>
           <Text variant="smallBody" color="textSecondary">
-            Going by your recent walks. Use it, and routes will end closer to your goal.
+            That is what your recent walks show. With it, routes end closer to your goal.
           </Text>
         </View>
       </View>
-      <ButtonRow>
-        <Button label={`Keep ${current}`} variant="text" onPress={() => decline.mutate()} />
-        <Button label={`Use ${offered}`} variant="tonal" onPress={() => acceptOffer(offerM)} />
-      </ButtonRow>
+      <View style={styles.actions}>
+        <Button
+          label={`Keep ${current}`}
+          variant="text"
+          style={styles.action}
+          onPress={() => decline.mutate()}
+        />
+        <Button
+          label={`Use ${offered}`}
+          variant="tonal"
+          style={styles.action}
+          onPress={() => acceptOffer(offerM)}
+        />
+      </View>
     </Card>
   );
 }
@@ -64,5 +74,7 @@ export function StrideOfferCard(): ReactElement | null {
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: 14 },
   message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  action: { flexGrow: 1 },
   details: { flex: 1, gap: 2 },
 });

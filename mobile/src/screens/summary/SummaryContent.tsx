@@ -6,6 +6,7 @@ import { Header } from '../../components/Header';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { formatShortDay } from '../../history/dateLabels';
 import { countMissingSteps } from '../../history/statistics';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLateSteps } from '../../hooks/useLateSteps';
 import { useToday } from '../../hooks/useToday';
 import { formatTime } from '../../lib/format';
@@ -31,24 +32,33 @@ function getTitle(walk: Walk): string {
   return walk.status === 'completed' ? 'Back home' : 'Walk ended';
 }
 
-function SummaryHeader({ walk, onBack }: { walk: Walk; onBack?: () => void }): ReactElement {
+interface SummaryHeaderProps {
+  walk: Walk;
+  /** Omits the badge, which takes a line of its own at large text sizes. */
+  isCompact?: boolean;
+  onBack?: () => void;
+}
+
+function SummaryHeader({ walk, isCompact = false, onBack }: SummaryHeaderProps): ReactElement {
   const day = formatShortDay(walk.startedAt, useToday());
   const caption = `${day} · ${formatTime(walk.startedAt)}–${formatTime(walk.endedAt)}`;
   return (
     <Header title={getTitle(walk)} caption={caption} onBack={onBack}>
-      <WalkStatusBadge status={walk.status} />
+      {!isCompact && <WalkStatusBadge status={walk.status} />}
     </Header>
   );
 }
 
 function ExportButton({ walk }: { walk: Walk }): ReactElement {
   const { mutate, isPending } = useGpxExport();
+  const isLargeText = useIsLargeText();
   return (
     <Button
       label="Export GPX"
-      icon="export-variant"
+      icon={isLargeText ? undefined : 'export-variant'}
       variant="tonal"
       isLoading={isPending}
+      style={styles.action}
       onPress={() => mutate(walk)}
     />
   );
@@ -75,6 +85,7 @@ export function EditableSummary({ summary, onClose }: SummaryProps): ReactElemen
   const lateSteps = useLateSteps(walk, true);
   const draft = useNoteDraft(walk);
   const [isEditing, setIsEditing] = useState(false);
+  const isLargeText = useIsLargeText();
   const scrollView = useRef<ScrollView>(null);
 
   // The note is the last card. The keyboard resizes the scroll view, and typing resizes its content.
@@ -87,13 +98,15 @@ export function EditableSummary({ summary, onClose }: SummaryProps): ReactElemen
   const footer = (
     <View style={styles.actions}>
       <ExportButton walk={{ ...walk, note: draft.note }} />
-      <Button label="Done" onPress={onClose} style={styles.done} />
+      <Button label="Done" onPress={onClose} style={styles.action} />
     </View>
   );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <Screen header={<SummaryHeader walk={walk} />} footer={footer}>
+      <Screen
+        header={<SummaryHeader walk={walk} isCompact={isEditing && isLargeText} />}
+        footer={footer}>
         <ScreenScrollView ref={scrollView} onLayout={revealNote} onContentSizeChange={revealNote}>
           {lateSteps.hasSaveError && (
             <Banner
@@ -116,5 +129,5 @@ export function EditableSummary({ summary, onClose }: SummaryProps): ReactElemen
 const styles = StyleSheet.create({
   container: { flex: 1 },
   actions: { flexDirection: 'row', gap: 10 },
-  done: { flex: 1 },
+  action: { flexGrow: 1, flexShrink: 1 },
 });
