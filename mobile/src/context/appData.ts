@@ -7,7 +7,7 @@ import type { WalkSession } from '../session/types';
 import { openRepositories } from '../storage/repositories';
 import type { Repositories } from '../storage/types';
 
-const PREFERENCES_KEY = 'preferences';
+export const PREFERENCES_KEY = 'preferences';
 
 const DEFAULT_PREFERENCES: Preferences = {
   strategy: 'auto',

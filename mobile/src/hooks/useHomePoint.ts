@@ -15,6 +15,8 @@ export interface HomePointSelection {
   status: 'idle' | 'locating' | 'no-fix' | 'denied' | 'approximate';
   selectPoint(point: LonLat): void;
   selectCurrentLocation(): Promise<void>;
+  /** Centres on the chosen point, or selects the current location if that needs no prompt. */
+  prepareMap(): Promise<void>;
 }
 
 export function createHomeCamera(center: LonLat): MapCamera {
@@ -32,7 +34,6 @@ export function useHomePoint(initialPoint: LonLat | null): HomePointSelection {
   const selectPoint = useCallback((selectedPoint: LonLat) => {
     latestRequest.current = null;
     setPoint(selectedPoint);
-    setCamera(null);
     setStatus('idle');
   }, []);
 
@@ -57,5 +58,13 @@ export function useHomePoint(initialPoint: LonLat | null): HomePointSelection {
     }
   }
 
-  return { point, camera, status, selectPoint, selectCurrentLocation };
+  async function prepareMap(): Promise<void> {
+    if (point) {
+      setCamera(createHomeCamera(point));
+    } else if ((await location.permissionState().catch(() => 'denied')) === 'granted') {
+      await selectCurrentLocation();
+    }
+  }
+
+  return { point, camera, status, selectPoint, selectCurrentLocation, prepareMap };
 }

@@ -9,6 +9,8 @@ const LIGHT_PALETTE = {
   textSecondary: '#59635e',
   textCaption: '#646e68',
   border: '#e1e7e4',
+  /** Separates a surface from a dark map, on which a shadow does not show. */
+  overlayBorder: '#ffffff',
   inactive: '#c9d1cd',
   accent: '#0c9466',
   primary: '#0a7f57',
@@ -41,6 +43,7 @@ const DARK_PALETTE: Palette = {
   textSecondary: '#a8b0ad',
   textCaption: '#98a19c',
   border: '#2c3338',
+  overlayBorder: '#384147',
   inactive: '#444d52',
   accent: '#44c391',
   primary: '#44c391',

@@ -10,6 +10,9 @@ import { Button } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
+/** Where Paper starts the message, beside the icon. */
+const TITLE_OFFSET = 54;
+
 export interface BannerProps {
   icon: IconName;
   title: string;
@@ -26,49 +29,58 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
-  const isStacked = useIsLargeText();
+  const isActionBelow = useIsLargeText();
   const { background, foreground } = TONE_COLORS[tone];
   useAnnouncement(detail === undefined ? title : `${title} ${detail}`);
+  const actionButton = action && (
+    <Button
+      variant={tone === 'warning' ? 'warningText' : 'text'}
+      style={styles.action}
+      {...action}
+    />
+  );
 
   return (
-    <View
-      style={[styles.container, !isStacked && styles.row, { backgroundColor: colors[background] }]}>
-      <View style={isStacked ? undefined : styles.message}>
-        <PaperBanner
-          visible
-          elevation={0}
-          icon={() => <Icon name={icon} color={foreground} />}
-          style={styles.banner}
-          contentStyle={styles.bannerContent}>
-          <Text variant="smallLabel" color={foreground} style={styles.title}>
-            {title}
-          </Text>
-          {detail !== undefined && (
-            <Text variant="smallBody" color={foreground}>
-              {'\n'}
-              {detail}
+    <View style={[styles.container, { backgroundColor: colors[background] }]}>
+      <View style={styles.titleRow}>
+        <View style={styles.title}>
+          <PaperBanner
+            visible
+            elevation={0}
+            icon={() => <Icon name={icon} color={foreground} />}
+            style={styles.banner}
+            contentStyle={styles.bannerContent}>
+            <Text variant="label" color={foreground} style={styles.titleText}>
+              {title}
             </Text>
-          )}
-        </PaperBanner>
+          </PaperBanner>
+        </View>
+        {!isActionBelow && actionButton}
       </View>
-      {action && (
-        <Button
-          variant={tone === 'warning' ? 'warningText' : 'text'}
-          style={isStacked && styles.stackedAction}
-          {...action}
-        />
+      {detail !== undefined && (
+        <Text variant="smallBody" color={foreground} style={styles.detail}>
+          {detail}
+        </Text>
       )}
+      {isActionBelow && actionButton}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { overflow: 'hidden', borderRadius: RADII.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  message: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
   banner: { backgroundColor: 'transparent' },
   // Paper's margins leave room for a second row of actions, which this banner does not use.
   bannerContent: { marginTop: -SPACING.md, marginBottom: -SPACING.xs },
-  title: { fontSize: 15, lineHeight: 21 },
-  stackedAction: { alignSelf: 'flex-end', marginTop: -SPACING.md },
+  titleText: { fontSize: 15 },
+  detail: {
+    marginTop: -10,
+    marginRight: SPACING.lg,
+    marginBottom: SPACING.md,
+    marginLeft: TITLE_OFFSET,
+    pointerEvents: 'none',
+  },
+  action: { alignSelf: 'flex-end', marginRight: SPACING.xs },
 });

@@ -40,7 +40,7 @@ export function Dialog({
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <Title punctuation={punctuation}>{title}</Title>
             {message !== undefined && <Text color="textSecondary">{message}</Text>}
-            {children}
+            {children && <View style={styles.children}>{children}</View>}
             <View style={styles.actions}>
               <Button
                 label={confirmLabel}
@@ -57,8 +57,15 @@ export function Dialog({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  dialog: { maxHeight: '92%', borderRadius: RADII.sheet, backgroundColor: colors.surface },
+  dialog: {
+    maxHeight: '92%',
+    borderRadius: RADII.sheet,
+    borderWidth: 1,
+    borderColor: colors.overlayBorder,
+    backgroundColor: colors.surface,
+  },
   layout: { flexShrink: 1 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+  children: { marginTop: SPACING.sm },
   actions: { gap: SPACING.xs, marginTop: SPACING.md },
 }));

@@ -47,7 +47,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.card,
   },
-  floating: { boxShadow: SHADOWS.floating },
-  prominent: { backgroundColor: colors.primary },
+  floating: { borderWidth: 1, borderColor: colors.overlayBorder, boxShadow: SHADOWS.floating },
+  prominent: { borderColor: colors.primary, backgroundColor: colors.primary },
   pressed: { opacity: PRESSED_OPACITY },
 }));

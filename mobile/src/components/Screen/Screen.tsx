@@ -51,5 +51,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: SPACING.lg,
     paddingHorizontal: SPACING.screen,
   },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.screen },
+  footer: { gap: 10, paddingTop: SPACING.sm, paddingHorizontal: SPACING.screen },
 }));

@@ -48,7 +48,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
-    boxShadow: SHADOWS.sheet,
+    boxShadow: `0px -1px 0px ${colors.overlayBorder}, ${SHADOWS.sheet}`,
   },
   content: { gap: SPACING.lg, paddingTop: SPACING.xs, paddingHorizontal: SPACING.screen },
   footer: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingHorizontal: SPACING.screen },

@@ -26,7 +26,9 @@ export function StatusMessage({
 }: StatusMessageProps): ReactElement {
   return (
     <View style={styles.container}>
-      <IconDisc icon={icon} tone={tone} size={64} />
+      <View style={styles.icon}>
+        <IconDisc icon={icon} tone={tone} size={64} />
+      </View>
       <Title isCentered>{title}</Title>
       <Text color="textSecondary" isCentered>
         {message}
@@ -44,5 +46,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.sm,
   },
+  icon: { marginBottom: SPACING.sm },
   actions: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.lg },
 });

@@ -12,7 +12,7 @@ import { useTheme } from '../../theme/useTheme';
 
 const COLORS = ['accent', 'returnRoute', 'outboundRoute'] as const;
 /** Clockwise from twelve o'clock, on the sides only, where the card has room. */
-const ANGLES_DEG = [42, 58, 73, 90, 106, 121, 138, 222, 238, 255, 270, 286, 303, 318];
+const ANGLES_DEG = [42, 58, 74, 90, 106, 122, 138].flatMap(angleDeg => [angleDeg, -angleDeg]);
 
 /** Bursts outwards from a ring of `radius` once the ring has filled. */
 export function Confetti({ radius }: { radius: number }): ReactElement {
@@ -29,7 +29,7 @@ export function Confetti({ radius }: { radius: number }): ReactElement {
   return (
     <Animated.View style={[styles.burst, burstStyle]}>
       {ANGLES_DEG.map((angleDeg, index) => {
-        const isDash = index % 2 === 0;
+        const isDash = index % 4 < 2;
         const transform = [
           { rotate: `${angleDeg}deg` },
           { translateY: -(radius + (isDash ? 20 : 36)) },

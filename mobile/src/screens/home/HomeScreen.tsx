@@ -73,7 +73,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         <StepsBanner todaySteps={todaySteps} />
         <ProgressCard stepCount={stepCount} isLoading={isLoading} />
         <Text role="heading" variant="heading" style={styles.sectionTitle}>
-          {isDayComplete ? 'Walked today' : 'Route style'}
+          {isDayComplete ? 'Your day' : 'Route style'}
         </Text>
         {isDayComplete ? (
           <TodayWalks

@@ -16,6 +16,8 @@ import { SPACING } from '../../theme/tokens';
 import { Confetti } from './Confetti';
 
 const RING_SIZE = 206;
+/** Leaves room for the banner that explains the missing count. */
+const EMPTY_RING_SIZE = 176;
 const LARGE_TEXT_RING_SIZE = 280;
 
 function listRemainingStats(remainingSteps: number | null, settings: Settings): Stat[] {
@@ -41,7 +43,8 @@ interface ProgressCardProps {
 export function ProgressCard({ stepCount, isLoading }: ProgressCardProps): ReactElement {
   const { settings } = useSettings();
   const { dailyGoal } = settings;
-  const ringSize = useIsLargeText() ? LARGE_TEXT_RING_SIZE : RING_SIZE;
+  const standardRingSize = stepCount === null && !isLoading ? EMPTY_RING_SIZE : RING_SIZE;
+  const ringSize = useIsLargeText() ? LARGE_TEXT_RING_SIZE : standardRingSize;
   const remainingSteps = stepCount === null ? null : getRemainingSteps(dailyGoal, stepCount);
   const countText = stepCount === null ? MISSING_VALUE : formatCount(stepCount);
   const goalText = `of ${formatCount(dailyGoal)} steps`;

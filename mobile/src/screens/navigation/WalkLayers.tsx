@@ -1,13 +1,11 @@
 import { Fragment, memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { MapPin } from '../../components/MapPin';
+import { PositionMarker } from '../../components/PositionMarker';
 import { RouteLine } from '../../components/RouteLine';
 import { useServices } from '../../context/ServicesContext';
 import { createRuler, getDestination, getHomePoint } from '../../lib/geometry';
 import type { RouteLeg } from '../../lib/types';
-import { applyOpacity } from '../../theme/palettes';
 import { PHASE_STYLES } from '../../theme/phases';
-import { RADII } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { selectHighlightedPhase, useWalkView } from './useWalkView';
 
@@ -30,20 +28,11 @@ function WalkedLine({ leg: { geometry, phase } }: { leg: RouteLeg }): ReactEleme
   ) : null;
 }
 
-function PositionMarker(): ReactElement | null {
-  const { map } = useServices();
-  const { colors } = useTheme();
-  const position = useWalkView(view => view.position);
-  const color = colors[PHASE_STYLES[useWalkView(selectHighlightedPhase)].color];
-  return (
-    position && (
-      <map.Marker coordinate={position}>
-        <View style={[styles.halo, { backgroundColor: applyOpacity(color, 0.2) }]}>
-          <View style={[styles.dot, { backgroundColor: color, borderColor: colors.white }]} />
-        </View>
-      </map.Marker>
-    )
-  );
+function WalkerPosition(): ReactElement | null {
+  // On arrival the marker would cover the destination's flag.
+  const position = useWalkView(view => (view.status === 'arrived' ? null : view.position));
+  const phase = useWalkView(view => view.phase);
+  return position && <PositionMarker coordinate={position} phase={phase} />;
 }
 
 /** The lines and markers of the active walk. A fix re-renders only the position marker. */
@@ -75,18 +64,7 @@ export const WalkLayers = memo(function WalkLayerGroup() {
       </Fragment>
       <MapPin kind="home" coordinate={getHomePoint(walk)} />
       <MapPin kind="destination" coordinate={getDestination(walk)} />
-      <PositionMarker />
+      <WalkerPosition />
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  halo: {
-    width: 56,
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-  },
-  dot: { width: 24, height: 24, borderWidth: 4, borderRadius: RADII.pill },
 });

@@ -78,18 +78,26 @@ it('keeps the chosen goal when going back', async () => {
 });
 
 it('cannot finish without a home point', async () => {
-  await renderPage(4);
+  await renderPage(4, { locationPermission: 'denied' });
 
   expect(getButton('Finish')).toBeDisabled();
 });
 
-it('stores the current location as home', async () => {
+it('proposes the current location as home', async () => {
   const services = await renderPage(4, { position: [13.25, 53.55] });
 
-  await pressControl('Use my current location');
   await pressControl('Finish');
 
   expect(await findSettings(services)).toMatchObject({ homeLon: 13.25, homeLat: 53.55 });
+});
+
+it('locates again on request', async () => {
+  await renderPage(4, { position: [13.25, 53.55] });
+  dropPin();
+
+  await pressControl('Use my current location');
+
+  expect(screen.getByTestId('map-marker').props.coordinate).toEqual([13.25, 53.55]);
 });
 
 it('stores a long-pressed point as home without location access', async () => {
@@ -103,7 +111,6 @@ it('stores a long-pressed point as home without location access', async () => {
 
 it('keeps a pin that was dropped while locating', async () => {
   const services = await renderPage(4, { accuracyM: 80 });
-  await pressControl('Use my current location');
 
   dropPin();
   await advanceTime(10_000);
@@ -115,7 +122,6 @@ it('keeps a pin that was dropped while locating', async () => {
 it('suggests the long-press when there is no fix', async () => {
   await renderPage(4, { hasGpsSignal: false });
 
-  await pressControl('Use my current location');
   await advanceTime(10_000);
 
   expect(screen.getByText(/Press and hold the map instead/)).toBeOnTheScreen();

@@ -5,8 +5,9 @@ import { Icon } from '../../components/Icon';
 import { PinSymbol } from '../../components/MapPin';
 import { PhaseBadge } from '../../components/PhaseBadge';
 import { ProgressRing } from '../../components/ProgressRing';
-import { formatCount } from '../../lib/format';
-import { DAILY_GOAL_RANGE } from '../../lib/settingRanges';
+import { formatCount, formatDuration } from '../../lib/format';
+import { DAILY_GOAL_RANGE, STRIDE_RANGE_M } from '../../lib/settingRanges';
+import { estimateDistanceM, estimateDurationS } from '../../planning/target';
 import { useTheme } from '../../theme/useTheme';
 import { Illustration, Overlay, StreetGrid } from './Illustration';
 
@@ -110,18 +111,31 @@ export function LocationIllustration(): ReactElement {
 }
 
 export function GoalIllustration({ dailyGoal }: { dailyGoal: number }): ReactElement {
+  const distanceM = estimateDistanceM(dailyGoal, STRIDE_RANGE_M.defaultValue);
   const { colors } = useTheme();
   return (
-    <Illustration drawing={<Circle cx={170} cy={170} r={150} fill={colors.surface} />}>
+    <Illustration
+      drawing={
+        <>
+          <StreetGrid />
+          <Circle cx={170} cy={170} r={132} fill={colors.surface} />
+        </>
+      }>
       <Overlay x={170} y={170}>
         <ProgressRing
           progress={dailyGoal / DAILY_GOAL_RANGE.max}
-          size={172}
-          strokeWidth={18}
+          size={160}
+          strokeWidth={16}
           accessibilityLabel="Daily goal"
           accessibilityValue={`${formatCount(dailyGoal)} steps`}>
           <Icon name="shoe-print" size={64} color="accent" />
         </ProgressRing>
+      </Overlay>
+      <Overlay x={170} y={298}>
+        <Badge
+          label={`About ${formatDuration(estimateDurationS(distanceM))} on foot`}
+          tone="outbound"
+        />
       </Overlay>
     </Illustration>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { CurrentLocationButton, HomePointMap } from '../../components/HomePointPicker';
@@ -58,6 +58,11 @@ interface HomePointPageProps {
 
 export function HomePointPage({ pager, selection, onFinish }: HomePointPageProps): ReactElement {
   const { point } = selection;
+  const prepareMap = useEffectEvent(selection.prepareMap);
+  useEffect(() => {
+    prepareMap();
+  }, []);
+
   return (
     <OnboardingPage
       pager={pager}

@@ -26,7 +26,9 @@ function LegLabel({ leg }: { leg: RouteLeg }): ReactElement {
       <Text variant="smallBody" color="textSecondary">
         {name}
       </Text>
-      <Text variant="smallLabel">{formatDistance(leg.distanceM, units)}</Text>
+      <Text variant="smallLabel" style={styles.distance}>
+        {formatDistance(leg.distanceM, units)}
+      </Text>
     </View>
   );
 }
@@ -78,5 +80,6 @@ const styles = StyleSheet.create({
   stats: { marginHorizontal: -SPACING.sm },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, rowGap: SPACING.xs },
   legLabel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  distance: { fontVariant: ['tabular-nums'] },
   swatch: { width: 18, height: 5, borderRadius: RADII.pill },
 });

@@ -4,24 +4,34 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapCanvas } from '../../components/MapCanvas';
 import { MapCredit } from '../../components/MapCredit';
 import { MapPin } from '../../components/MapPin';
+import { PositionMarker } from '../../components/PositionMarker';
 import { RouteLine } from '../../components/RouteLine';
 import { useSettings } from '../../context/AppDataContext';
 import type { MapCamera } from '../../device/map';
 import { createHomeCamera } from '../../hooks/useHomePoint';
 import { getHomePoint } from '../../lib/geometry';
 import { MIN_TOUCH_TARGET, SPACING } from '../../theme/tokens';
-import type { StoredPlan } from './generatePlan';
+import { isAtHome, type PlanProblem, type StoredPlan } from './generatePlan';
 
 interface PlanMapProps {
   storedPlan: StoredPlan | null;
+  problem: PlanProblem | null;
   isDimmed: boolean;
   sheetHeight: number;
 }
 
-export function PlanMap({ storedPlan, isDimmed, sheetHeight }: PlanMapProps): ReactElement {
+export function PlanMap({
+  storedPlan,
+  problem,
+  isDimmed,
+  sheetHeight,
+}: PlanMapProps): ReactElement {
   const { settings } = useSettings();
   const insets = useSafeAreaInsets();
   const plan = storedPlan?.plan;
+  const home = plan?.home ?? getHomePoint(settings);
+  const start =
+    plan?.outbound.geometry[0] ?? (problem && 'start' in problem ? problem.start : null);
   const camera = useMemo<MapCamera>(
     () =>
       plan
@@ -29,8 +39,8 @@ export function PlanMap({ storedPlan, isDimmed, sheetHeight }: PlanMapProps): Re
             kind: 'fit',
             coordinates: [...plan.outbound.geometry, ...plan.inbound.geometry, plan.home],
           }
-        : createHomeCamera(getHomePoint(settings)),
-    [plan, settings],
+        : createHomeCamera(start ?? getHomePoint(settings)),
+    [plan, start, settings],
   );
   const padding = {
     top: insets.top + SPACING.sm + MIN_TOUCH_TARGET + SPACING.lg,
@@ -42,7 +52,9 @@ export function PlanMap({ storedPlan, isDimmed, sheetHeight }: PlanMapProps): Re
   return (
     <>
       <MapCanvas
-        accessibilityLabel={plan ? 'Map of the way out and the way home' : 'Map around home'}
+        accessibilityLabel={
+          plan ? 'Map of the way out and the way home' : 'Map of where the walk would start'
+        }
         camera={camera}
         padding={padding}
         isInteractive
@@ -62,7 +74,8 @@ export function PlanMap({ storedPlan, isDimmed, sheetHeight }: PlanMapProps): Re
             <MapPin kind="destination" coordinate={plan.destination} />
           </>
         )}
-        <MapPin kind="home" coordinate={plan?.home ?? getHomePoint(settings)} />
+        <MapPin kind="home" coordinate={home} />
+        {start && !isAtHome(start, home) && <PositionMarker coordinate={start} />}
       </MapCanvas>
       {plan && <MapCredit style={{ bottom: sheetHeight }} />}
     </>

@@ -41,7 +41,12 @@ export function RoutePreviewScreen({
 
   return (
     <View style={styles.screen}>
-      <PlanMap storedPlan={storedPlan} isDimmed={isGenerating} sheetHeight={sheetHeight} />
+      <PlanMap
+        storedPlan={storedPlan}
+        problem={problem}
+        isDimmed={isGenerating}
+        sheetHeight={sheetHeight}
+      />
       {!isStarting && (
         <View style={[styles.toolbar, { top: insets.top + SPACING.sm }]}>
           <IconButton

@@ -3,7 +3,7 @@ import { RoutingError, type RoutingErrorKind } from '../../api/routingClient';
 import { acquireFix } from '../../device/acquireFix';
 import type { Services } from '../../device/services';
 import { getHomePoint, measureDistanceM } from '../../lib/geometry';
-import type { Settings, StrategyChoice } from '../../lib/types';
+import type { LonLat, Settings, StrategyChoice } from '../../lib/types';
 import { createPlannedWalk } from '../../planning/plannedWalk';
 import { getPlanningArea, planWalk, RECENT_WALK_COUNT } from '../../planning/planWalk';
 import {
@@ -18,7 +18,7 @@ import type { Repositories, WalkWithLegs } from '../../storage/types';
 
 const FIX_TIMEOUT_MS = 3000;
 /** A start this near the home point counts as being at home. */
-const AT_HOME_RADIUS_M = 200;
+const AT_HOME_RADIUS_M = 100;
 
 export interface StoredPlan extends WalkWithLegs {
   plan: WalkPlan;
@@ -26,8 +26,9 @@ export interface StoredPlan extends WalkWithLegs {
 
 export type PlanProblem =
   | { kind: Exclude<RoutingErrorKind, 'outside-coverage' | 'aborted'> }
-  | { kind: 'offline' | 'storage' | 'start-not-covered' | 'home-not-covered' }
-  | { kind: 'far-from-home'; distanceM: number }
+  | { kind: 'offline' | 'storage' | 'home-not-covered' }
+  | { kind: 'start-not-covered'; start: LonLat }
+  | { kind: 'far-from-home'; start: LonLat; distanceM: number }
   | { kind: 'limit'; waitMinutes: number };
 
 export interface PlanOptions {
@@ -51,9 +52,15 @@ export async function loadAllowance({ regenLog }: Repositories): Promise<Regener
   return getRegenerateAllowance(await regenLog.listSince(getRegenerateWindowStart(nowMs)), nowMs);
 }
 
-function toProblem(error: RoutingError, isAtHome: boolean): PlanProblem {
+export function isAtHome(position: LonLat, home: LonLat): boolean {
+  return measureDistanceM(position, home) <= AT_HOME_RADIUS_M;
+}
+
+function toProblem(error: RoutingError, start: LonLat, home: LonLat): PlanProblem {
   if (error.kind === 'outside-coverage') {
-    return { kind: error.field === 'to' || isAtHome ? 'home-not-covered' : 'start-not-covered' };
+    return error.field === 'to' || isAtHome(start, home)
+      ? { kind: 'home-not-covered' }
+      : { kind: 'start-not-covered', start };
   }
   return { kind: error.kind === 'aborted' ? 'unreachable' : error.kind };
 }
@@ -79,7 +86,7 @@ export async function generatePlan(
   const home = isLoopToStart ? start : homePoint;
   const targetDistanceM = estimateDistanceM(targetSteps, settings.strideM);
   if (isFarFromHome(start, home, targetDistanceM)) {
-    return { kind: 'far-from-home', distanceM: measureDistanceM(start, home) };
+    return { kind: 'far-from-home', start, distanceM: measureDistanceM(start, home) };
   }
 
   const { center, radiusM } = getPlanningArea(start, home, targetDistanceM);
@@ -93,7 +100,7 @@ export async function generatePlan(
     );
   } catch (error) {
     if (error instanceof RoutingError) {
-      return toProblem(error, measureDistanceM(start, homePoint) <= AT_HOME_RADIUS_M);
+      return toProblem(error, start, homePoint);
     }
     throw error;
   }

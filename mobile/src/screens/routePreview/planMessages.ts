@@ -62,7 +62,7 @@ export function describeProblem(problem: PlanProblem, units: Units): StatusMessa
       return {
         icon: 'timer-sand',
         title: `That’s ${MAX_REGENERATIONS} new routes this hour`,
-        message: `Wait ${formatQuantity(problem.waitMinutes, 'minute')} for another, or start this one.`,
+        message: `Wait ${formatQuantity(problem.waitMinutes, 'minute')} for another.`,
       };
     case 'storage':
       return {
