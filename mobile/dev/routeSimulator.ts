@@ -1,4 +1,4 @@
-import { createRuler } from '../src/lib/geometry';
+import { createRuler, measureDistanceM } from '../src/lib/geometry';
 import type { LonLat, RouteLeg } from '../src/lib/types';
 import type { WalkRepository } from '../src/storage/types';
 import { previewStore, type PreviewState } from './previewStore';
@@ -64,7 +64,9 @@ function moveWalker(leg: RouteLeg, elapsedMs: number): void {
   previewStore.setState(state => followLeg(state, leg));
   const state = previewStore.getState();
   if (state.isOffRoute) {
-    previewStore.setState({ position: getOffRoutePosition(state.position, leg.geometry) });
+    const position = getOffRoutePosition(state.position, leg.geometry);
+    const stepCount = measureDistanceM(state.position, position) / STRIDE_M;
+    previewStore.setState({ position, pendingSteps: state.pendingSteps + stepCount });
   } else if (state.isWalking) {
     previewStore.setState(advanceWalker(state, leg.geometry, (state.speedMps * elapsedMs) / 1000));
   }

@@ -6,7 +6,7 @@ import { tourHome } from './tours/home';
 import { tourMainPath } from './tours/mainPath';
 import { tourLongStreetName, tourNavigation } from './tours/navigation';
 import { tourLaunch, tourOnboarding } from './tours/onboarding';
-import { tourRouteErrors, tourRoutePlanning } from './tours/routePreview';
+import { tourRouteErrors, tourRoutePlanning, tourRouteVariants } from './tours/routePreview';
 import { tourSettings } from './tours/settings';
 import { tourStrideOffer, tourSummary } from './tours/summary';
 import { runTour, type ColorScheme, type Tour } from './tours/tour';
@@ -20,6 +20,7 @@ const ALL_TOURS = {
   onboarding: tourOnboarding,
   home: tourHome,
   'route planning': tourRoutePlanning,
+  'route variants': tourRouteVariants,
   'route errors': tourRouteErrors,
   navigation: tourNavigation,
   summary: tourSummary,

@@ -1,9 +1,18 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import { useEffect, useMemo, useState, type CSSProperties, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type CSSProperties,
+  type MouseEvent,
+  type ReactNode,
+} from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { PREFERENCES_KEY } from '../../src/context/appData';
 import { formatTime } from '../../src/lib/format';
+import type { Preferences } from '../../src/lib/types';
 import { previewStore } from '../previewStore';
 import { PHONE_MODELS } from './phoneModels';
 import './phone.css';
@@ -11,6 +20,21 @@ import './phone.css';
 /** The bezel and the page margin, above and below the screen together. */
 const VERTICAL_CHROME = 44;
 const KEYBOARD_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm', ' '];
+
+/** The browser has no status bar for the app to style, so the frame reads the app's theme. */
+function useAppColorScheme() {
+  const systemScheme = useColorScheme();
+  const json = useStore(previewStore, state => state.keyValueItems[PREFERENCES_KEY]);
+  const { theme = 'auto' }: Partial<Preferences> = JSON.parse(json ?? '{}');
+  return theme === 'auto' ? systemScheme : theme;
+}
+
+/** On an iPhone, pressing a button or a key does not take the focus from a text field. */
+function keepTextFocus(event: MouseEvent): void {
+  if ((event.target as Element).closest('[role=button], .keyboard')) {
+    event.preventDefault();
+  }
+}
 
 function StatusBar() {
   const isOnline = useStore(previewStore, state => state.isOnline);
@@ -26,7 +50,7 @@ function StatusBar() {
       <span>{time}</span>
       <span>
         {[...icons, 'battery' as const].map(name => (
-          <MaterialDesignIcons key={name} name={name} size={17} color="white" />
+          <MaterialDesignIcons key={name} name={name} size={17} color="currentColor" />
         ))}
       </span>
     </div>
@@ -35,7 +59,7 @@ function StatusBar() {
 
 function Keyboard() {
   return (
-    <div className="keyboard" aria-hidden onMouseDown={event => event.preventDefault()}>
+    <div className="keyboard" aria-hidden>
       {KEYBOARD_ROWS.map(row => (
         <div key={row}>
           {[...row].map(key => (
@@ -58,6 +82,7 @@ export function PhoneFrame({ children }: { children: ReactNode }) {
   const insets = useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]);
   const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
   const variables = {
+    colorScheme: useAppColorScheme(),
     '--screen-width': `${width}px`,
     '--screen-height': `${height}px`,
     '--keyboard-height': `${keyboardHeight}px`,
@@ -67,7 +92,7 @@ export function PhoneFrame({ children }: { children: ReactNode }) {
 
   return (
     <div className="phone" data-testid="phone" data-home-button={bottom === 0} style={variables}>
-      <div className="phone-screen">
+      <div className="phone-screen" onMouseDown={keepTextFocus}>
         <main className="app" inert={!isForeground}>
           <SafeAreaFrameContext value={frame}>
             <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>

@@ -35,11 +35,10 @@
   zoom: var(--font-scale);
 }
 
-/* Difference blending turns white dark on a light screen, in either theme of the app. */
 .status-bar,
 .home-indicator {
   position: absolute;
-  mix-blend-mode: difference;
+  color: var(--text);
   pointer-events: none;
 }
 
@@ -50,7 +49,6 @@
   gap: 124px;
   place-items: center;
   height: 59px;
-  color: white;
   font: 16px BricolageGrotesque-SemiBold;
 }
 
@@ -83,7 +81,7 @@
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  background: white;
+  background: currentColor;
 }
 
 .lock-screen {

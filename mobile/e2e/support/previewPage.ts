@@ -128,7 +128,7 @@ export class PreviewPage {
   async completeOnboarding(): Promise<void> {
     await this.press('Continue', 'Allow step access', 'Allow location access');
     await this.expectText('Set your daily goal');
-    await this.press('Continue', 'Use my current location', 'Finish');
+    await this.press('Continue', 'Finish');
   }
 
   /** From Home to the first instruction. */

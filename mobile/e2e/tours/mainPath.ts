@@ -9,7 +9,7 @@ export const tourMainPath: Tour = async (preview, visit) => {
   await visit('onboarding-location', 'Never miss a turn');
   await preview.press('Allow location access');
   await visit('onboarding-goal', 'Set your daily goal');
-  await preview.press('Continue', 'Use my current location');
+  await preview.press('Continue');
   await visit('onboarding-home-by-location', 'to move the pin');
   await preview.press('Finish');
   await preview.expectText('steps to go');
@@ -32,7 +32,7 @@ export const tourMainPath: Tour = async (preview, visit) => {
   await preview.walkUntil('Export GPX');
   await visit('summary-goal-reached', 'Goal reached');
   await preview.press('Done');
-  await visit('home-goal-reached', 'Walked today');
+  await visit('home-goal-reached', 'a new walk waits');
 
   await preview.press('History');
   await visit('history-list', 'this week');

@@ -1,7 +1,10 @@
+import { START_POSITION } from '../../dev/device/deviceState';
+import type { LonLat } from '../../src/lib/types';
 import { forceShortestRoutes, holdRouteRequests } from '../support/routeInterception';
 import type { Tour } from './tour';
 
-const BERLIN: [number, number] = [13.405, 52.52];
+const AWAY_FROM_HOME: LonLat = [13.2555, 53.5525];
+const BERLIN: LonLat = [13.405, 52.52];
 
 export const tourRoutePlanning: Tour = async (preview, visit) => {
   await preview.skipOnboarding();
@@ -23,9 +26,16 @@ export const tourRoutePlanning: Tour = async (preview, visit) => {
     await preview.press('Regenerate');
   }
   await visit('route-limit-reached', /Wait \d+ minutes/);
+};
+
+export const tourRouteVariants: Tour = async (preview, visit) => {
+  await preview.skipOnboarding({ position: AWAY_FROM_HOME });
+  await preview.press('Start Dynamic Walk');
+  await visit('route-away-from-home', 'new routes left');
 
   await forceShortestRoutes(preview.page);
-  await preview.press('Cancel', 'Start Dynamic Walk');
+  await preview.relaunch({ position: START_POSITION });
+  await preview.press('Start Dynamic Walk');
   await visit('route-amber', 'The closest match here');
 };
 

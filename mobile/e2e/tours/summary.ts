@@ -9,10 +9,8 @@ export const tourSummary: Tour = async (preview, visit) => {
   await preview.walkUntil('Export GPX');
   await visit('summary-goal-unmet', 'Back home');
 
-  const note = preview.app.getByRole('textbox', { name: 'Note' });
-  await note.fill('Herons by the lake path.');
+  await preview.app.getByRole('textbox', { name: 'Note' }).fill('Herons by the lake path.');
   await visit('summary-note-editing', 'Save note');
-  await note.blur();
   await preview.setState({ databaseFault: 'write' });
   await preview.press('Save note');
   await visit('summary-note-save-error', 'could not be saved');
