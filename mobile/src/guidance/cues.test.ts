@@ -36,6 +36,13 @@ describe('cues', () => {
     ]);
   });
 
+  it('tell the walker to turn round when the return leg begins behind them', () => {
+    const guidance = startGuidance({ outbound: '0,0 300,0', inbound: '300,0 100,0 100,100 0,0' });
+    guidance.walk('0,0 277,0');
+    guidance.stand([277, 0], 11);
+    expect(guidance.cues.at(-1)).toEqual(DEPART_CUE);
+  });
+
   it('do not repeat when the walker approaches a turn again', () => {
     const guidance = startGuidance();
     guidance.walk('0,0 300,0 300,50 300,0 200,0 300,0');

@@ -57,6 +57,16 @@ describe('off route', () => {
     expect(guidance.getView().routeStatus).toBe('on-route');
   });
 
+  it('is not concluded from an outlier before a dropout, once the receiver has had others', () => {
+    const guidance = startGuidance();
+    for (let outlierIndex = 0; outlierIndex < 3; outlierIndex++) {
+      guidance.stand([0, 0], 10);
+      guidance.stand([0, -100], 1);
+    }
+    guidance.wait(25);
+    expect(guidance.getView().routeStatus).toBe('on-route');
+  });
+
   it('keeps the old line and reports it while offline', () => {
     const guidance = startOffRoute();
     const { legs } = guidance.getView();

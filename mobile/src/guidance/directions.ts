@@ -3,17 +3,21 @@ import { getStepProgressM, type LegProfile } from './legProfile';
 /** A step stays current until the progress is this far past it. */
 const TURN_PASSED_M = 5;
 const DEPART_PASSED_M = 15;
-/** Steps in quick succession are each shown this long, unless the walker is far past them. */
+/** It is also announced and shown this long first, unless it is stale. */
 const MIN_DISPLAY_MS = 2000;
-const STALE_STEP_M = 80;
+/** A step is stale when the progress is past it by this distance plus the position's error. */
+const STALE_M = 10;
+/** The same for a step that the walker expects to see: a depart step or an announced one. */
+const EXPECTED_STEP_STALE_M = 60;
 
 const ANNOUNCEMENT_LEAD_M = 20;
-const ANNOUNCEMENT_ACCURACY_FACTOR = 1.5;
+const ERROR_ACCURACY_FACTOR = 1.5;
 const MAX_STEPS_PER_ANNOUNCEMENT = 3;
 
 export interface Directions {
   /** The step in the banner. */
   stepIndex: number;
+  /** When the step was put in the banner or, if later, announced. */
   shownAtMs: number;
   /** The first step that has not been announced. It never decreases, so no cue repeats. */
   unannouncedIndex: number;
@@ -34,22 +38,37 @@ function getPassedProgressM(profile: LegProfile, stepIndex: number): number {
   return getStepProgressM(profile, stepIndex) + (isDepart ? DEPART_PASSED_M : TURN_PASSED_M);
 }
 
+function isStale(
+  { unannouncedIndex }: Directions,
+  profile: LegProfile,
+  stepIndex: number,
+  { progressM, accuracyM }: DirectionsInput,
+): boolean {
+  const isExpected =
+    stepIndex < unannouncedIndex || profile.leg.steps[stepIndex].maneuver === 'depart';
+  const staleM = isExpected ? EXPECTED_STEP_STALE_M : STALE_M;
+  return (
+    progressM > getStepProgressM(profile, stepIndex) + staleM + ERROR_ACCURACY_FACTOR * accuracyM
+  );
+}
+
 function findStepIndex(
   directions: Directions,
   profile: LegProfile,
-  { progressM, nowMs }: DirectionsInput,
+  input: DirectionsInput,
 ): number {
+  const { progressM, nowMs } = input;
   const lastIndex = profile.leg.steps.length - 1;
   let { stepIndex } = directions;
   while (stepIndex > 0 && progressM < getStepProgressM(profile, stepIndex - 1)) {
     stepIndex--;
   }
-  while (stepIndex < lastIndex && progressM > getStepProgressM(profile, stepIndex) + STALE_STEP_M) {
+  while (stepIndex < lastIndex && isStale(directions, profile, stepIndex, input)) {
     stepIndex++;
   }
   const canAdvance =
     stepIndex === directions.stepIndex &&
-    stepIndex < lastIndex &&
+    stepIndex < directions.unannouncedIndex &&
     nowMs - directions.shownAtMs >= MIN_DISPLAY_MS;
   return canAdvance && progressM > getPassedProgressM(profile, stepIndex)
     ? stepIndex + 1
@@ -63,7 +82,7 @@ function findUnannouncedIndex(
   { progressM, accuracyM }: DirectionsInput,
 ): number {
   const arriveIndex = profile.leg.steps.length - 1;
-  const leadM = ANNOUNCEMENT_LEAD_M + ANNOUNCEMENT_ACCURACY_FACTOR * accuracyM;
+  const leadM = ANNOUNCEMENT_LEAD_M + ERROR_ACCURACY_FACTOR * accuracyM;
   const isDue =
     stepIndex >= unannouncedIndex &&
     stepIndex < arriveIndex &&
@@ -88,9 +107,8 @@ export function updateDirections(
   input: DirectionsInput,
 ): Directions {
   const stepIndex = findStepIndex(directions, profile, input);
-  const shown =
-    stepIndex === directions.stepIndex
-      ? directions
-      : { ...directions, stepIndex, shownAtMs: input.nowMs };
-  return { ...shown, unannouncedIndex: findUnannouncedIndex(shown, profile, input) };
+  const unannouncedIndex = findUnannouncedIndex({ ...directions, stepIndex }, profile, input);
+  return stepIndex === directions.stepIndex && unannouncedIndex === directions.unannouncedIndex
+    ? directions
+    : { stepIndex, unannouncedIndex, shownAtMs: input.nowMs };
 }

@@ -43,6 +43,15 @@ describe('progress along a leg', () => {
     expect(measureDistanceM(guidance.getView().position!, toPoint([50, -35]))).toBeLessThan(2);
   });
 
+  it('shows each of two close turns when the progress leaps past both', () => {
+    const guidance = startGuidance({ outbound: '0,0 100,0 100,15 300,15' });
+    guidance.walk('0,0 90,0');
+    guidance.jumpTo([125, 15]);
+    expect(guidance.getView().instruction.maneuver).toBe('right');
+    guidance.wait(2);
+    expect(guidance.getView().instruction.maneuver).toBe('arrive');
+  });
+
   it('moves back when the walker turns round', () => {
     const guidance = startGuidance({ outbound: STRAIGHT });
     guidance.walk('0,0 300,0 100,0');

@@ -23,6 +23,8 @@ export interface LegProgress {
   minProgressM: number;
   /** Distance to the nearest point of the leg if off route, otherwise to the matched point. */
   offsetM: number;
+  /** The point that `offsetM` is measured to. */
+  offsetProgressM: number;
   isOnRoute: boolean;
   /** False until the walker has been on the leg, or on its recomputed part. */
   hasJoined: boolean;
@@ -34,6 +36,7 @@ export function createLegProgress(minProgressM: number, nowMs: number): LegProgr
     progressM: minProgressM,
     minProgressM,
     offsetM: 0,
+    offsetProgressM: minProgressM,
     isOnRoute: true,
     hasJoined: false,
     matchedAtMs: nowMs,
@@ -62,13 +65,26 @@ export function updateLegProgress(
     return Math.min(MAX_PENALTY_M, penaltyM);
   }
 
-  const search = { position: point, progressM, minProgressM };
-  const match = searchLeg(profile, { ...search, getPenaltyM });
+  const search = { position: point, minProgressM };
+  const maxCostM = maxOffsetM + MAX_PENALTY_M;
+  const match = searchLeg(profile, { ...search, progressM, maxCostM, getPenaltyM });
   if (match.offsetM <= maxOffsetM) {
-    return { ...match, minProgressM, isOnRoute: true, hasJoined: true, matchedAtMs: timeMs };
+    return {
+      ...match,
+      minProgressM,
+      offsetProgressM: match.progressM,
+      isOnRoute: true,
+      hasJoined: true,
+      matchedAtMs: timeMs,
+    };
   }
-  const { offsetM } = searchLeg(profile, search);
-  return { ...progress, offsetM, isOnRoute: offsetM <= maxOffsetM };
+  const nearest = searchLeg(profile, { ...search, progressM: progress.offsetProgressM });
+  return {
+    ...progress,
+    offsetM: nearest.offsetM,
+    offsetProgressM: nearest.progressM,
+    isOnRoute: nearest.offsetM <= maxOffsetM,
+  };
 }
 
 /** The matched point of the leg where GPS error explains the offset, otherwise the estimate. */

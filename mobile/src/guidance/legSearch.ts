@@ -11,8 +11,10 @@ interface LegSearch {
   position: LonLat;
   /** The part of the leg before this distance is not searched. */
   minProgressM: number;
-  /** The current progress: the first candidate, which wins a tie. */
+  /** The first candidate. It has no penalty, and the nearer it is, the faster the search. */
   progressM: number;
+  /** Other candidates are considered only below this cost. */
+  maxCostM?: number;
   /** A non-negative cost in metres, added to a candidate's offset. */
   getPenaltyM?(candidateProgressM: number): number;
 }
@@ -25,12 +27,12 @@ interface LegSearch {
  */
 export function searchLeg(profile: LegProfile, search: LegSearch): LegMatch {
   const { leg, ruler, vertexDistancesM } = profile;
-  const { position, minProgressM, getPenaltyM } = search;
+  const { position, minProgressM, maxCostM = Infinity, getPenaltyM } = search;
   let best = {
     progressM: search.progressM,
     offsetM: ruler.distance(position, getPointAt(profile, search.progressM)),
   };
-  let bestCostM = best.offsetM;
+  let bestCostM = Math.min(best.offsetM, maxCostM);
 
   let index = findVertexIndex(profile, minProgressM);
   while (index < leg.geometry.length - 1) {

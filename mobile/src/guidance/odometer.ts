@@ -25,10 +25,11 @@ export interface Odometer {
 
 function measureMoveM(from: OdometerSample, to: OdometerSample): number {
   const straightM = measureDistanceM(from.point, to.point);
-  if (from.progressM === null || to.progressM === null) {
+  // A move back may correct a wrong match, so its length along the route proves nothing.
+  if (from.progressM === null || to.progressM === null || to.progressM < from.progressM) {
     return straightM;
   }
-  const routeM = Math.abs(to.progressM - from.progressM);
+  const routeM = to.progressM - from.progressM;
   const maxRouteM = Math.max(
     MAX_ROUTE_TO_STRAIGHT_RATIO * straightM,
     getMaxAdvanceM(to.timeMs - from.timeMs),

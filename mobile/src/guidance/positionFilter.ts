@@ -13,6 +13,7 @@ const JUMP_CONFIRMATION_COUNT = 3;
 const SILENCE_MS = 1500;
 const STEADY_STREAM_FIX_COUNT = 5;
 const PRECISE_ACCURACY_M = 10;
+const NOISY_RECEIVER_OUTLIER_COUNT = 2;
 
 /** The filter's expected movement, per fix and per second. It sets the gain against accuracy. */
 const MOVEMENT_PER_FIX_M = 4;
@@ -33,12 +34,19 @@ export interface PositionFilter {
   latestFix: Position | null;
   /** Fixes since the last silence. */
   streamFixCount: number;
+  /** Jump fixes that a later fix has contradicted. */
+  outlierCount: number;
 }
 
 /** The first fix replaces `expectedPoint` at once if it is near, and after confirmation if not. */
 export function createPositionFilter(expectedPoint: LonLat, timeMs: number): PositionFilter {
   const estimate = { point: expectedPoint, accuracyM: Infinity, timeMs };
-  return { estimate, jumpFixes: [], latestFix: null, streamFixCount: 0 };
+  return { estimate, jumpFixes: [], latestFix: null, streamFixCount: 0, outlierCount: 0 };
+}
+
+/** Forgets the fixes that are still awaiting confirmation. */
+export function resetStream(filter: PositionFilter): PositionFilter {
+  return { ...filter, jumpFixes: [], latestFix: null, streamFixCount: 0 };
 }
 
 export function isReliable({ accuracyM }: { accuracyM: number }): boolean {
@@ -66,14 +74,15 @@ export function applyFix(filter: PositionFilter, fix: Position): PositionFilter 
   if (fix.accuracyM > MAX_USABLE_ACCURACY_M) {
     return filter;
   }
-  const stream = { latestFix: fix, streamFixCount: filter.streamFixCount + 1 };
+  const stream = { ...filter, latestFix: fix, streamFixCount: filter.streamFixCount + 1 };
   const jumpThresholdM = Math.max(MIN_JUMP_M, JUMP_ACCURACY_FACTOR * fix.accuracyM);
   if (measureDistanceM(filter.estimate.point, fix.point) <= jumpThresholdM) {
-    return { ...stream, estimate: blendFix(filter.estimate, fix), jumpFixes: [] };
+    const outlierCount = filter.outlierCount + filter.jumpFixes.length;
+    return { ...stream, estimate: blendFix(filter.estimate, fix), jumpFixes: [], outlierCount };
   }
   const jumpFixes = [...filter.jumpFixes, fix];
   if (jumpFixes.length < JUMP_CONFIRMATION_COUNT) {
-    return { ...stream, estimate: filter.estimate, jumpFixes };
+    return { ...stream, jumpFixes };
   }
   const accuracyM = Math.max(...jumpFixes.map(jumpFix => jumpFix.accuracyM));
   const estimate = { point: getMedianPoint(jumpFixes), accuracyM, timeMs: fix.timeMs };
@@ -81,16 +90,19 @@ export function applyFix(filter: PositionFilter, fix: Position): PositionFilter 
 }
 
 /**
- * Accepts the latest fix as it is once no other has followed to contradict it. The exception is a
- * steady, imprecise stream: its silence is a dropout, and its last fix may be an outlier.
+ * Accepts the latest fix as it is once no other has followed to contradict it. With a noisy
+ * receiver the silence is a dropout instead, and the fix before it may be an outlier.
  */
 export function applySilence(filter: PositionFilter, nowMs: number): PositionFilter {
-  const { latestFix, streamFixCount } = filter;
+  const { latestFix, streamFixCount, outlierCount } = filter;
   if (!latestFix || nowMs - latestFix.timeMs < SILENCE_MS) {
     return filter;
   }
-  const isDropout =
-    streamFixCount >= STEADY_STREAM_FIX_COUNT && latestFix.accuracyM > PRECISE_ACCURACY_M;
-  const estimate = isDropout ? filter.estimate : latestFix;
-  return { estimate, jumpFixes: [], latestFix: null, streamFixCount: 0 };
+  const isReceiverNoisy =
+    outlierCount >= NOISY_RECEIVER_OUTLIER_COUNT ||
+    (streamFixCount >= STEADY_STREAM_FIX_COUNT && latestFix.accuracyM > PRECISE_ACCURACY_M);
+  // Jump fixes are kept, so that a sparse stream still confirms a jump by their number.
+  return isReceiverNoisy
+    ? { ...filter, latestFix: null, streamFixCount: 0 }
+    : { ...resetStream(filter), estimate: latestFix };
 }

@@ -12,7 +12,13 @@ import {
 import { createLegProfile, getStepProgressM } from './legProfile';
 import { createLegProgress } from './legProgress';
 import { flushOdometer } from './odometer';
-import { applyFix, applySilence, isReliable, type PositionFilter } from './positionFilter';
+import {
+  applyFix,
+  applySilence,
+  isReliable,
+  resetStream,
+  type PositionFilter,
+} from './positionFilter';
 import { spliceLeg } from './spliceLeg';
 import { applyStepReading, updateStepLag, type StepReading } from './stepCounter';
 import { WALK_EXPIRY_MS } from './thresholds';
@@ -124,7 +130,7 @@ function applyEvent(state: GuidanceState, event: GuidanceEvent): GuidanceState {
       return {
         ...state,
         signal: { accuracyM: null, timeMs: nowMs },
-        filter: { ...state.filter, jumpFixes: [], latestFix: null, streamFixCount: 0 },
+        filter: resetStream(state.filter),
         deviation: suspendDeviation(state.deviation),
       };
     case 'pause':

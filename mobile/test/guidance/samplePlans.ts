@@ -5,8 +5,8 @@ import type { WalkPlan } from '../../src/planning/types';
 import type { WalkWithLegs } from '../../src/storage/types';
 import { createPlannedWalk } from '../walkFixtures';
 
-/** Real plans on the bundled extract, written by `benchmarks/guidancePlans.ts`. */
-export const SAMPLE_PLANS_PATH = join(__dirname, 'samplePlans.json');
+/** A line of credit, then one real plan a line. Written by `benchmarks/guidancePlans.ts`. */
+export const SAMPLE_PLANS_PATH = join(__dirname, 'samplePlans.jsonl');
 
 interface EncodedRoute {
   geometry: LonLat[];
@@ -41,10 +41,11 @@ function addSteps(leg: RouteLeg, route: EncodedRoute): RouteLeg {
 }
 
 export function readSamplePlans(path = SAMPLE_PLANS_PATH): WalkWithLegs[] {
-  const { plans }: { plans: EncodedPlan[] } = JSON.parse(readFileSync(path, 'utf8'));
+  const lines = readFileSync(path, 'utf8').trim().split('\n');
+  const plans: EncodedPlan[] = lines.slice(1).map(line => JSON.parse(line));
   return plans.map(({ home: [homeLon, homeLat], routes: [outbound, inbound] }) => {
-    const lines = { outbound: outbound.geometry, inbound: inbound.geometry };
-    const { walk, legs } = createPlannedWalk({ ...lines, homeLon, homeLat });
+    const geometries = { outbound: outbound.geometry, inbound: inbound.geometry };
+    const { walk, legs } = createPlannedWalk({ ...geometries, homeLon, homeLat });
     return { walk, legs: [addSteps(legs[0], outbound), addSteps(legs[1], inbound)] };
   });
 }
