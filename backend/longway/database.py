@@ -10,7 +10,8 @@ from longway.streets.models import db
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 DEFAULT_DATABASE_URL = "sqlite:///streets.sqlite3"
-CONNECT_TIMEOUT_S = 3
+# Without timeouts, a database host that has vanished holds a request for minutes.
+POSTGRESQL_OPTIONS = {"connect_timeout": 3, "tcp_user_timeout": 5_000}
 
 
 def parse_database_url(text: str) -> URL:
@@ -31,7 +32,7 @@ def register_database(app: Flask, database_url: str | None) -> None:
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_pre_ping": True,
         "hide_parameters": True,
-        "connect_args": {} if is_sqlite else {"connect_timeout": CONNECT_TIMEOUT_S},
+        "connect_args": {} if is_sqlite else POSTGRESQL_OPTIONS,
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

@@ -45,7 +45,8 @@ def handle_http_error(error: HTTPException) -> Response:
         case UnprocessableEntity():
             return handle_validation_error(error)
         case BadRequest():
-            return create_error_response(ErrorCode.INVALID_REQUEST, "The body is not valid JSON.")
+            message = "The body is not valid JSON, or holds NaN or Infinity."
+            return create_error_response(ErrorCode.INVALID_REQUEST, message)
         case RequestEntityTooLarge():
             message = f"The body exceeds {MAX_BODY_BYTES} bytes."
             return create_error_response(ErrorCode.BODY_TOO_LARGE, message)

@@ -1,5 +1,4 @@
-from itertools import chain
-from typing import Any
+from typing import Any, get_args
 
 import numpy as np
 from marshmallow import Schema, ValidationError, fields, post_load
@@ -9,19 +8,20 @@ from longway.routing.limits import MAX_AVOID_POINT_COUNT, MAX_DISTANCE_M
 from longway.routing.types import Floats, Maneuver, RouteRequest
 
 POSITION_SCHEMA = {"type": "array", "items": {"type": "number"}, "minItems": 2, "maxItems": 2}
-MAX_POSITION_DEG = np.array([180.0, 90.0])
+NUMBER_TYPES = (int, float)
 
 
-def parse_positions(values: list[object]) -> Floats:
-    """Validate all positions at once: a nested field per number costs more than the route."""
-    pairs = [value for value in values if isinstance(value, list) and len(value) == 2]
-    numbers = list(chain.from_iterable(pairs))
-    if len(pairs) != len(values) or not set(map(type, numbers)) <= {int, float}:
+def validate_position(value: object) -> None:
+    """One plain function, because a nested field per number costs more than the route."""
+    if not (
+        isinstance(value, list)
+        and len(value) == 2
+        and type(value[0]) in NUMBER_TYPES
+        and type(value[1]) in NUMBER_TYPES
+    ):
         raise ValidationError("A position must be two numbers, [longitude, latitude].")
-    positions = np.array(numbers, dtype=np.float64).reshape(-1, 2)
-    if not (np.abs(positions) <= MAX_POSITION_DEG).all():
+    if not (-180 <= value[0] <= 180 and -90 <= value[1] <= 90):
         raise ValidationError("Longitude must be from -180 to 180 and latitude from -90 to 90.")
-    return positions
 
 
 class Position(fields.Field[Floats]):
@@ -29,14 +29,17 @@ class Position(fields.Field[Floats]):
         super().__init__(metadata={**POSITION_SCHEMA, "description": description}, **kwargs)
 
     def _deserialize(self, value: object, *args: object, **kwargs: object) -> Floats:
-        return parse_positions([value]).reshape(2)
+        validate_position(value)
+        return np.array(value, dtype=np.float64)
 
 
 class Line(fields.Field[Floats]):
     def _deserialize(self, value: object, *args: object, **kwargs: object) -> Floats:
         if not isinstance(value, list) or len(value) > MAX_AVOID_POINT_COUNT:
             raise ValidationError(f"Must be a list of at most {MAX_AVOID_POINT_COUNT} positions.")
-        return parse_positions(value)
+        for position in value:
+            validate_position(position)
+        return np.array(value, dtype=np.float64)
 
 
 class RouteRequestSchema(Schema):
@@ -74,7 +77,7 @@ class RouteStepSchema(Schema):
         required=True,
         metadata={"description": "Index in `geometry` of the vertex where the step begins."},
     )
-    maneuver = fields.Enum(Maneuver, by_value=fields.String, required=True)
+    maneuver = fields.String(required=True, metadata={"enum": list(get_args(Maneuver))})
 
 
 class RouteSchema(Schema):

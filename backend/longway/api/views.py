@@ -1,5 +1,7 @@
-from flask import Response, current_app, jsonify
+from flask import Request, Response, current_app, jsonify
 from flask_smorest import Blueprint
+from marshmallow import Schema
+from webargs.flaskparser import FlaskParser
 
 from longway.api.schemas import (
     ApiErrorSchema,
@@ -17,7 +19,18 @@ from longway.routing.router import find_routes
 from longway.routing.types import RouteRequest
 from longway.streets.graph_cache import GraphCache
 
-blueprint = Blueprint("routing", __name__, description="Walking routes")
+
+class JsonBodyParser(FlaskParser):
+    def load_json(self, req: Request, schema: Schema) -> object:
+        """Decode with the app's JSON provider, whatever the Content-Type."""
+        return req.get_json(force=True)
+
+
+class JsonBlueprint(Blueprint):
+    ARGUMENTS_PARSER = JsonBodyParser()
+
+
+blueprint = JsonBlueprint("routing", __name__, description="Walking routes")
 
 ROUTE_LIMITS = (
     f"The straight line from `from` through `via` to `to` may be {MAX_DISTANCE_M} m long. "
@@ -43,7 +56,9 @@ def create_route(route_request: RouteRequest) -> Response:
     """Compute a walking route"""
     route, *alternatives = find_routes(route_request, get_graph_cache())
     # A Response bypasses the schema's dump, which would take longer than the search.
-    return jsonify({**route, "alternatives": alternatives})
+    response = jsonify({**route, "alternatives": alternatives})
+    response.headers["Cache-Control"] = "no-store"
+    return response
 
 
 @blueprint.get("/health")

@@ -47,9 +47,11 @@ def compute_edge_costs(edges: Edges, lengths_m: Floats) -> Floats:
     return costs_m
 
 
-def encode_weights(costs_m: Floats, lengths_m: Floats | float = 0.0) -> Floats:
-    weights: Floats = np.ceil(costs_m * WEIGHT_PER_COST_M, dtype=np.float64)
-    weights += lengths_m * WEIGHT_PER_LENGTH_M
+def encode_weights(
+    costs_m: Floats | list[float], lengths_m: Floats | list[float] | float
+) -> Floats:
+    weights: Floats = np.ceil(np.multiply(costs_m, WEIGHT_PER_COST_M, dtype=np.float64))
+    weights += np.multiply(lengths_m, WEIGHT_PER_LENGTH_M)
     return weights
 
 

@@ -6,7 +6,7 @@ from enum import IntEnum
 
 import numpy as np
 
-from longway.routing.geometry import MICRODEGREES_PER_DEGREE, accumulate_from_zero, expand_ranges
+from longway.routing.geometry import MICRODEGREES_PER_DEGREE, count_offsets, expand_ranges
 from longway.routing.types import Bools, Floats, Ints
 
 UNNAMED = 0
@@ -38,6 +38,8 @@ class WayFlag(IntEnum):
     TIME_RESTRICTED = 8
     HAS_SIDEPATH = 16
     BESIDE_MAIN_ROAD = 32
+    # Only during an import: a street closed to walkers still gives its name to its sidewalks.
+    CLOSED = 64
 
 
 @dataclass(frozen=True)
@@ -92,7 +94,7 @@ class Edges:
         return Edges(
             node_keys=self.node_keys[points],
             microdegrees=self.microdegrees.take(points, axis=0),
-            offsets=accumulate_from_zero(counts),
+            offsets=count_offsets(counts),
             way_types=self.way_types[edges],
             flags=self.flags[edges],
             name_indices=self.name_indices[edges],
@@ -111,7 +113,7 @@ def concatenate_edges(parts: Sequence[Edges]) -> Edges:
     return Edges(
         node_keys=np.concatenate([part.node_keys for part in parts]),
         microdegrees=np.concatenate([part.microdegrees for part in parts]),
-        offsets=accumulate_from_zero(np.concatenate([np.diff(part.offsets) for part in parts])),
+        offsets=count_offsets(np.concatenate([np.diff(part.offsets) for part in parts])),
         way_types=np.concatenate([part.way_types for part in parts]),
         flags=np.concatenate([part.flags for part in parts]),
         name_indices=np.concatenate(name_indices),

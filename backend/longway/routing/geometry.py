@@ -3,7 +3,7 @@ from math import cos, pi, radians
 
 import numpy as np
 
-from longway.routing.types import Floats, Ints, Points
+from longway.routing.types import Bools, Floats, Ints, Points
 
 EARTH_RADIUS_M = 6_371_008.8
 METRES_PER_DEGREE = EARTH_RADIUS_M * pi / 180
@@ -46,10 +46,12 @@ class Projection:
         self._scale = METRES_PER_DEGREE * np.array([cos(radians(origin[1])), 1.0])
 
     def project(self, positions: Floats) -> Points:
-        return ((positions - self._origin) * self._scale).view(np.complex128)[..., 0]
+        metres: Floats = (positions - self._origin) * self._scale
+        return metres.view(np.complex128)[..., 0]
 
     def unproject(self, points: Points) -> Floats:
-        return (to_columns(points) / self._scale + self._origin).round(POSITION_DECIMALS)
+        positions: Floats = to_columns(points) / self._scale + self._origin
+        return positions.round(POSITION_DECIMALS)
 
 
 def to_columns(points: Points) -> Floats:
@@ -64,16 +66,25 @@ def measure_segments(positions: Floats) -> Floats:
     return lengths
 
 
-def accumulate_from_zero(values: Floats | Ints) -> np.ndarray:
-    totals = np.zeros(len(values) + 1, dtype=np.result_type(values, np.int64))
-    values.cumsum(out=totals[1:])
-    return totals
+def accumulate_lengths(lengths_m: Floats) -> Floats:
+    """Return 0 and then the running totals."""
+    distances_m = np.zeros(len(lengths_m) + 1)
+    np.add.accumulate(lengths_m, out=distances_m[1:])
+    return distances_m
+
+
+def count_offsets(counts: Ints | Bools) -> Ints:
+    """Return where each of consecutive ranges starts, and then where the last one ends."""
+    offsets = np.zeros(len(counts) + 1, dtype=np.intp)
+    np.add.accumulate(counts, out=offsets[1:])
+    return offsets
 
 
 def expand_ranges(starts: Ints, counts: Ints) -> Ints:
     """Concatenate arange(start, start + count) for each start and count."""
-    offsets = accumulate_from_zero(counts)
-    indices: Ints = (starts - offsets[:-1]).repeat(counts) + np.arange(offsets[-1])
+    offsets = count_offsets(counts)
+    indices: Ints = (starts - offsets[:-1]).repeat(counts)
+    indices += np.arange(len(indices))
     return indices
 
 

@@ -11,12 +11,13 @@ from longway.routing.costs import compute_edge_costs
 from longway.routing.edges import Edges, split_parallel_edges
 from longway.routing.geometry import (
     Projection,
-    accumulate_from_zero,
+    accumulate_lengths,
     measure_segments,
     sample_segments,
     to_columns,
 )
 from longway.routing.junctions import Continuations, find_continuations
+from longway.routing.labels import label_edges
 from longway.routing.topology import Topology, build_topology
 from longway.routing.types import Floats, Ints, Points
 
@@ -45,7 +46,8 @@ class StreetGraph:
     point_offsets: Ints
     way_types: Ints
     flags: Ints
-    name_indices: Ints
+    # See `labels`.
+    labels: Ints
     names: list[str]
     lengths_m: Floats
     costs_m: Floats
@@ -54,8 +56,11 @@ class StreetGraph:
     headings_deg: Floats
     continuations: Continuations
     topology: Topology
-    vertex_points: Points
     samples: SampleIndex
+
+    @property
+    def vertex_points(self) -> Points:
+        return self.topology.vertex_points
 
 
 def measure_headings(edges: Edges, points: Points, distances_m: Floats) -> Floats:
@@ -70,7 +75,7 @@ def measure_headings(edges: Edges, points: Points, distances_m: Floats) -> Float
 
 
 def label_networks(topology: Topology) -> Ints:
-    matrix = csr_array((topology.weights, topology.heads, topology.row_offsets))
+    matrix = csr_array((topology.weights, topology.heads, topology.row_offsets), dtype=np.float64)
     labels: Ints = connected_components(matrix, directed=False)[1]
     return labels[topology.arc_tails[0::2]]
 
@@ -102,18 +107,17 @@ def build_graph(edges: Edges) -> StreetGraph:
     segment_lengths_m = measure_segments(positions)
     # Any gap between edges keeps the running distance increasing, as interpolation requires.
     segment_lengths_m[edges.last_points[:-1]] = 1.0
-    distances_m = accumulate_from_zero(segment_lengths_m)
+    distances_m = accumulate_lengths(segment_lengths_m)
     lengths_m = distances_m[edges.last_points] - distances_m[edges.first_points]
     costs_m = compute_edge_costs(edges, lengths_m)
 
     arc_points = np.column_stack([edges.first_points, edges.last_points]).ravel()
     arc_junctions = np.unique(edges.node_keys[arc_points], return_inverse=True)[1]
-    arc_junctions = number_by_first_use(arc_junctions)
     headings_deg = measure_headings(edges, points, distances_m)
     continuations = find_continuations(edges, arc_junctions, headings_deg)
-    topology = build_topology(arc_junctions, continuations.obvious, costs_m, lengths_m)
-    vertex_points = np.empty(len(topology.vertex_junctions), dtype=np.complex64)
-    vertex_points[topology.arc_tails] = points[arc_points]
+    topology = build_topology(
+        arc_junctions, points[arc_points], continuations.obvious, costs_m, lengths_m
+    )
     edge_networks = label_networks(topology)
     network_lengths_m = np.bincount(edge_networks, weights=lengths_m).astype(np.float64)
 
@@ -123,7 +127,7 @@ def build_graph(edges: Edges) -> StreetGraph:
         point_offsets=edges.offsets.astype(np.int32),
         way_types=edges.way_types,
         flags=edges.flags,
-        name_indices=edges.name_indices,
+        labels=label_edges(edges),
         names=edges.names,
         lengths_m=lengths_m.astype(np.float32),
         costs_m=costs_m.astype(np.float32),
@@ -132,15 +136,5 @@ def build_graph(edges: Edges) -> StreetGraph:
         headings_deg=headings_deg,
         continuations=continuations,
         topology=topology,
-        vertex_points=vertex_points,
         samples=index_samples(edges, points, network_lengths_m[edge_networks]),
     )
-
-
-def number_by_first_use(labels: Ints) -> Ints:
-    """Renumber junctions in tile order, so that a search reads neighbouring memory."""
-    first_uses = np.empty(labels.max() + 1, dtype=np.intp)
-    first_uses[labels[::-1]] = np.arange(len(labels))[::-1]
-    is_first_use = np.zeros(len(labels), dtype=np.bool_)
-    is_first_use[first_uses] = True
-    return (is_first_use.cumsum() - 1)[first_uses[labels]]

@@ -8,7 +8,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from longway.routing.edges import UNNAMED, Edges, WayType
-from longway.routing.geometry import accumulate_from_zero
+from longway.routing.geometry import count_offsets
 from longway.routing.types import Floats, Ints
 
 NO_ARC = -1
@@ -58,7 +58,7 @@ def find_continuations(edges: Edges, arc_junctions: Ints, headings_deg: Floats) 
     by_junction = np.argsort(arc_junctions).astype(np.int32)
     junction_degrees = np.bincount(arc_junctions)
     degrees = junction_degrees.repeat(junction_degrees)
-    ends = accumulate_from_zero(junction_degrees)[1:].repeat(junction_degrees)
+    ends = count_offsets(junction_degrees)[1:].repeat(junction_degrees)
     likeliest, second = np.full((2, arc_count), NO_ARC, dtype=np.int32)
     best_scores, second_scores = np.full((2, arc_count), np.inf, dtype=np.float32)
 

@@ -6,13 +6,13 @@ from longway.routing.alternatives import MAX_LENGTH_PER_AVOID_LENGTH, find_retur
 from longway.routing.errors import ErrorCode, RoutingError
 from longway.routing.geometry import Bounds, measure_segments
 from longway.routing.graph import StreetGraph
-from longway.routing.instructions import describe_route
+from longway.routing.instructions import describe_routes
 from longway.routing.limits import (
     MAX_DISTANCE_M,
     MAX_START_SNAP_DISTANCE_M,
     MAX_TARGET_SNAP_DISTANCE_M,
 )
-from longway.routing.penalties import create_penalties, penalise_line
+from longway.routing.penalties import penalise_line
 from longway.routing.search import find_path
 from longway.routing.snapping import Snap, snap_points, snap_to_network
 from longway.routing.tracks import build_track
@@ -115,7 +115,7 @@ def find_paths(
     start, end = snaps[0], snaps[-1]
     if request.avoid is None:
         if request.via is None:
-            return [find_path(graph, start, end, create_penalties(graph))]
+            return [find_path(graph, start, end)]
         return [find_path_through(graph, *snaps)]
     penalties = penalise_line(graph, graph.projection.project(request.avoid))
     if request.via is None:
@@ -145,4 +145,4 @@ def find_routes(request: RouteRequest, source: GraphSource) -> list[Route]:
     margin_m = min(max(max_length_m * MARGIN_PER_DISTANCE, MIN_MARGIN_M), MAX_MARGIN_M)
     graph, snaps = snap_waypoints(source, waypoints, margin_m)
     paths = find_paths(graph, request, snaps, max_length_m)
-    return [describe_route(graph, build_track(graph, path, snaps[0], snaps[-1])) for path in paths]
+    return describe_routes(graph, build_track(graph, paths, snaps[0], snaps[-1]))

@@ -1,6 +1,5 @@
 from dataclasses import dataclass
-from enum import StrEnum
-from typing import TypedDict
+from typing import Literal, TypedDict
 
 import numpy as np
 from numpy.typing import NDArray
@@ -11,21 +10,21 @@ Ints = NDArray[np.integer]
 # Planar metres as complex numbers: east is the real part and north the imaginary part.
 Points = NDArray[np.complexfloating]
 
-
-class Maneuver(StrEnum):
-    DEPART = "depart"
-    STRAIGHT = "straight"
-    SLIGHT_LEFT = "slight_left"
-    LEFT = "left"
-    SHARP_LEFT = "sharp_left"
-    SLIGHT_RIGHT = "slight_right"
-    RIGHT = "right"
-    SHARP_RIGHT = "sharp_right"
-    KEEP_LEFT = "keep_left"
-    KEEP_RIGHT = "keep_right"
-    U_TURN = "u_turn"
-    STAIRS = "stairs"
-    ARRIVE = "arrive"
+Maneuver = Literal[
+    "depart",
+    "straight",
+    "slight_left",
+    "left",
+    "sharp_left",
+    "slight_right",
+    "right",
+    "sharp_right",
+    "keep_left",
+    "keep_right",
+    "u_turn",
+    "stairs",
+    "arrive",
+]
 
 
 @dataclass(frozen=True)

@@ -3,7 +3,7 @@
 import numpy as np
 
 from longway.routing.graph import StreetGraph
-from longway.routing.penalties import create_penalties, penalise_edges
+from longway.routing.penalties import penalise_edges
 from longway.routing.search import find_direct_path, find_path
 from longway.routing.snapping import Snap
 from longway.routing.types import Ints
@@ -15,7 +15,7 @@ VIA_TOLERANCE_M = 15.0
 
 
 def find_path_through(graph: StreetGraph, start: Snap, via: Snap, end: Snap) -> Ints:
-    inbound = find_path(graph, start, via, create_penalties(graph))
+    inbound = find_path(graph, start, via)
     is_reversed = bool(inbound[-1] & 1)
     entered_m = graph.lengths_m[via.edge] - via.offset_m if is_reversed else via.offset_m
     turn_back_cost_m = TURN_BACK_COST_M if entered_m > VIA_TOLERANCE_M else 0.0

@@ -83,8 +83,7 @@ def is_time_restricted(tags: Tags) -> bool:
 
 def is_walkable(tags: Tags, highway: str) -> bool:
     if (
-        highway not in WAY_TYPES
-        or is_denied(tags)
+        is_denied(tags)
         or is_set(tags, "motorroad")
         or is_set(tags, "indoor")
         or tags.get("route") == "ferry"
@@ -99,11 +98,12 @@ def is_walkable(tags: Tags, highway: str) -> bool:
 
 
 def classify_way(tags: Tags) -> tuple[WayType, int] | None:
-    """Return the type and flags of a way, or None if a walker may not use it."""
+    """Return the type and flags of a way, or None if it is of no use to a walker."""
     highway = tags.get("highway", "").removesuffix("_link")
-    if not is_walkable(tags, highway):
+    way_type = WAY_TYPES.get(highway)
+    is_closed = not is_walkable(tags, highway)
+    if way_type is None or (is_closed and way_type < WayType.RESIDENTIAL):
         return None
-    way_type = WAY_TYPES[highway]
     if way_type is WayType.PATH:
         way_type = PATH_TYPES.get(tags.get("footway") or tags.get(highway, ""), way_type)
     elif way_type is WayType.SERVICE and tags.get("service") in MINOR_SERVICES:
@@ -119,6 +119,7 @@ def classify_way(tags: Tags) -> tuple[WayType, int] | None:
         | is_tunnel * WayFlag.TUNNEL
         | is_time_restricted(tags) * WayFlag.TIME_RESTRICTED
         | has_sidepath * WayFlag.HAS_SIDEPATH
+        | is_closed * WayFlag.CLOSED
     )
     return way_type, flags
 

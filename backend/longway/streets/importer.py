@@ -1,6 +1,7 @@
 from collections.abc import Iterator
 from contextlib import closing
 from dataclasses import dataclass
+from itertools import chain
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -57,8 +58,9 @@ def import_region(path: Path, name: str) -> ImportSummary:
         except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
             message = f"{path} is not a complete .osm.pbf or .osm file: {error}"
             raise StreetImportError(message) from error
-        if not keys:
+        tiles = build_tiles(store, keys)
+        if (first_tile := next(tiles, None)) is None:
             raise StreetImportError(f"{path} holds no walkable way with located nodes.")
-        edge_count = replace_region(name, build_tiles(store, keys)).edge_count
+        edge_count = replace_region(name, chain([first_tile], tiles)).edge_count
         db.session.commit()
         return ImportSummary(edge_count, reader.incomplete_way_count)

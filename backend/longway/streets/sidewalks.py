@@ -43,7 +43,7 @@ def match_samples(edges: Edges, points: Points) -> tuple[Ints, Ints, Floats]:
     boxes = shapely.box(
         x - sample_reach_m, y - sample_reach_m, x + sample_reach_m, y + sample_reach_m
     )
-    pair_samples, pair_lines = shapely.STRtree(lines).query(boxes)
+    pair_samples, pair_lines = shapely.STRtree(np.asarray(lines)).query(boxes)
 
     # In the street segment's frame, the real part is along it and the imaginary part across it.
     axes = (street_ends - street_starts)[pair_lines]

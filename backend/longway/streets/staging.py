@@ -9,7 +9,7 @@ import numpy as np
 import shapely
 
 from longway.routing.edges import UNNAMED, Edges, WayFlag, index_names
-from longway.routing.geometry import MICRODEGREES_PER_DEGREE, Bounds, accumulate_from_zero
+from longway.routing.geometry import MICRODEGREES_PER_DEGREE, Bounds, count_offsets
 from longway.routing.types import Ints
 from longway.streets.osm_reader import GreenArea, Node, Way
 from longway.streets.tiles import TileKey, TileRange, get_tile_bounds
@@ -23,7 +23,9 @@ KEY_MULTIPLIERS = np.array([0x1E3779B97F4A7C15, 0x3F58476D1CE4E5B9, 0x14D049BB13
 def compute_node_keys(identities: Ints) -> Ints:
     """Hash rows of node id, x and y. Files may reuse an id, and a bridge may share a position."""
     keys: Ints = identities @ KEY_MULTIPLIERS
-    return (keys ^ (keys >> 31)) * KEY_MULTIPLIERS[0]
+    keys ^= keys >> 31
+    keys *= KEY_MULTIPLIERS[0]
+    return keys
 
 
 class StagingStore:
@@ -81,8 +83,7 @@ class StagingStore:
         ways = Edges(
             node_keys=node_keys,
             microdegrees=nodes[:, 1:3].copy(),
-            offsets=accumulate_from_zero(np.array([len(blob) for blob in blobs]))
-            // nodes[0].nbytes,
+            offsets=count_offsets(np.array([len(blob) for blob in blobs])) // nodes[0].nbytes,
             way_types=np.array(way_types, dtype=np.uint8),
             flags=np.array(flags, dtype=np.uint8),
             name_indices=index_names(names, name_table),

@@ -42,5 +42,6 @@ def flag_edges(edges: Edges, restricted_keys: Ints, areas: list[GreenArea]) -> E
 def build_tile(key: TileKey, ways: Edges, restricted_keys: Ints, areas: list[GreenArea]) -> Edges:
     edges = attach_sidewalks(split_at_junctions(ways))
     start_tiles = edges.microdegrees[edges.first_points] // TILE_SIZE_MICRODEGREES
-    own_edges = edges.select(np.flatnonzero((start_tiles == key).all(axis=1)))
+    is_kept = (start_tiles == key).all(axis=1) & (edges.flags & WayFlag.CLOSED == 0)
+    own_edges = edges.select(np.flatnonzero(is_kept))
     return flag_edges(own_edges, restricted_keys, areas)
