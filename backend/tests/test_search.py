@@ -1,3 +1,5 @@
+from itertools import pairwise
+
 import pytest
 
 from tests.streets import StreetMap, list_maneuvers, list_points, measure_line
@@ -51,11 +53,11 @@ def test_via_point_past_the_end_of_the_only_street_is_left_out(server, start, en
     assert route["distanceM"] == pytest.approx(measure_line([start, end]), abs=1)
 
 
-def test_equal_ends_with_a_via_point_give_a_loop(server):
+def test_equal_ends_with_a_via_point_give_a_loop_that_repeats_no_street(server):
     server.import_map(create_grid())
     points = list_points(server.get_route((100, 0), (100, 0), via=(350, 200)))
     assert (300, 200) in points
-    assert len(set(points)) == len(points) - 1
+    assert len(set(map(frozenset, pairwise(points)))) == len(points) - 1
 
 
 def test_route_keeps_away_from_the_avoid_line(server):

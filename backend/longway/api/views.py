@@ -47,7 +47,7 @@ def get_graph_cache() -> GraphCache:
 
 @blueprint.post("/route")
 @blueprint.doc(operationId="createRoute", description=ROUTE_LIMITS)
-@blueprint.arguments(RouteRequestSchema)
+@blueprint.arguments(RouteRequestSchema())
 @blueprint.response(200, RouteResponseSchema)
 @blueprint.alt_response(413, schema=ApiErrorSchema, description="The body is too large.")
 @blueprint.alt_response(422, schema=ApiErrorSchema, description="Invalid request, or no route.")

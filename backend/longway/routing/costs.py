@@ -1,4 +1,4 @@
-"""What a metre of each street costs the search. A metre of park path costs 1."""
+"""What a metre of each street costs the search."""
 
 import numpy as np
 
@@ -20,9 +20,9 @@ TYPE_FACTORS = {
     WayType.PRIMARY: 2.2,
 }
 FLAG_FACTORS = {
-    WayFlag.GREEN: 0.87,
+    WayFlag.GREEN: 0.75,
     WayFlag.TUNNEL: 1.3,
-    WayFlag.BESIDE_MAIN_ROAD: 1.3,
+    WayFlag.BESIDE_MAIN_ROAD: 1.4,
     WayFlag.HAS_SIDEPATH: 1.5,
     WayFlag.TIME_RESTRICTED: 10.0,
 }

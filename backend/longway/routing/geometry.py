@@ -1,5 +1,5 @@
-from dataclasses import dataclass
 from math import cos, pi, radians
+from typing import NamedTuple
 
 import numpy as np
 
@@ -11,8 +11,7 @@ POSITION_DECIMALS = 6
 MICRODEGREES_PER_DEGREE = 1_000_000
 
 
-@dataclass(frozen=True)
-class Bounds:
+class Bounds(NamedTuple):
     west: float
     south: float
     east: float

@@ -36,9 +36,7 @@ def replace_region(name: str, tiles: Iterable[tuple[TileKey, Edges]]) -> Region:
         db.session.execute(insert(Tile).values(region_id=region.id, **row))
         corners += [edges.positions.min(axis=0), edges.positions.max(axis=0)]
         edge_count += len(edges)
-    bounds = Bounds.from_positions(np.array(corners))
-    region.west, region.south = bounds.west, bounds.south
-    region.east, region.north = bounds.east, bounds.north
+    region.west, region.south, region.east, region.north = Bounds.from_positions(np.array(corners))
     region.edge_count = edge_count
     return region
 

@@ -58,8 +58,7 @@ class StagingStore:
         if geometry.is_empty:
             return
         for key in TileRange.from_bounds(Bounds(*geometry.bounds)).iterate_keys():
-            tile = get_tile_bounds(key).pad(HALO_M)
-            part = geometry.intersection(shapely.box(tile.west, tile.south, tile.east, tile.north))
+            part = geometry.intersection(shapely.box(*get_tile_bounds(key).pad(HALO_M)))
             if part.area > 0:
                 self._connection.execute(
                     "INSERT INTO green_area VALUES (?, ?, ?, ?)", (*key, int(area.flag), part.wkb)

@@ -27,8 +27,7 @@ class TileRange(NamedTuple):
 
     @classmethod
     def from_bounds(cls, bounds: Bounds) -> "TileRange":
-        limits = (bounds.west, bounds.south, bounds.east, bounds.north)
-        return cls(*(floor(limit / TILE_SIZE_DEG) for limit in limits))
+        return cls(*[floor(limit / TILE_SIZE_DEG) for limit in bounds])
 
     def pad(self, margin: int) -> "TileRange":
         return TileRange(
