@@ -5,6 +5,7 @@ import {
   toPoint,
 } from '../../test/guidance/guidanceDriver';
 import { measureDistanceM } from '../lib/geometry';
+import { ARRIVAL_RADIUS_M } from '../planning/thresholds';
 
 const HAIRPIN = '0,0 300,0 300,20 0,20';
 const CORNER = '0,0 100,0 100,100';
@@ -100,6 +101,6 @@ describe('progress along a leg', () => {
     }
     guidance.wait(2);
     expect(guidance.state.status).toBe('completed');
-    expectWithin(guidance.state.odometer.distanceM, 1200, 30);
+    expectWithin(guidance.state.odometer.distanceM, 1200 - ARRIVAL_RADIUS_M, 15);
   });
 });

@@ -8,6 +8,8 @@ const MAX_USABLE_ACCURACY_M = 100;
 const MIN_JUMP_M = 20;
 const JUMP_ACCURACY_FACTOR = 2.5;
 const JUMP_CONFIRMATION_COUNT = 3;
+/** An unconfirmed jump counts as an outlier from this multiple of the jump threshold. */
+const OUTLIER_JUMP_FACTOR = 2;
 
 /** An interval between fixes of this length interrupts the stream. */
 const SILENCE_MS = 1500;
@@ -34,7 +36,6 @@ export interface PositionFilter {
   latestFix: Position | null;
   /** Fixes since the last silence. */
   streamFixCount: number;
-  /** Jump fixes that a later fix has contradicted. */
   outlierCount: number;
 }
 
@@ -76,8 +77,12 @@ export function applyFix(filter: PositionFilter, fix: Position): PositionFilter 
   }
   const stream = { ...filter, latestFix: fix, streamFixCount: filter.streamFixCount + 1 };
   const jumpThresholdM = Math.max(MIN_JUMP_M, JUMP_ACCURACY_FACTOR * fix.accuracyM);
-  if (measureDistanceM(filter.estimate.point, fix.point) <= jumpThresholdM) {
-    const outlierCount = filter.outlierCount + filter.jumpFixes.length;
+  const isNear = (other: Position | null, factor = 1) =>
+    other !== null && measureDistanceM(other.point, fix.point) <= factor * jumpThresholdM;
+  // The estimate lags a fast stream, so a fix may also continue from the last accepted one.
+  if (isNear(filter.estimate) || (filter.jumpFixes.length === 0 && isNear(filter.latestFix))) {
+    const outliers = filter.jumpFixes.filter(jumpFix => !isNear(jumpFix, OUTLIER_JUMP_FACTOR));
+    const outlierCount = filter.outlierCount + outliers.length;
     return { ...stream, estimate: blendFix(filter.estimate, fix), jumpFixes: [], outlierCount };
   }
   const jumpFixes = [...filter.jumpFixes, fix];
