@@ -66,7 +66,6 @@ const INITIAL_SCHEMA: Migration = [
     isStrideSample INTEGER NOT NULL,
     thumbnail TEXT NOT NULL
   )`,
-  'CREATE INDEX walk_results_by_day ON walk_results (startDay)',
   `CREATE TABLE walk_coverage (
     walkId TEXT PRIMARY KEY NOT NULL REFERENCES walks (id) ON DELETE CASCADE,
     paths TEXT NOT NULL,

@@ -40,9 +40,9 @@ export function CoverageMapScreen({ navigation }: ScreenProps<'CoverageMap'>): R
 
   const padding = {
     top: top + MIN_TOUCH_TARGET,
-    right: SPACING.screen,
-    bottom: sheetHeight + SPACING.xl,
-    left: SPACING.screen,
+    right: SPACING.xxl,
+    bottom: sheetHeight + SPACING.xxl,
+    left: SPACING.xxl,
   };
   return (
     <View style={styles.screen}>

@@ -13,7 +13,7 @@ import { StreetMap } from './StreetMap';
 import { WeekStats } from './WeekStats';
 
 const MAP_HEIGHT = 200;
-const MAP_PADDING = { top: SPACING.md, right: SPACING.md, bottom: SPACING.xl, left: SPACING.md };
+const MAP_PADDING = { top: SPACING.lg, right: SPACING.xl, bottom: 28, left: SPACING.xl };
 
 interface OverviewCardProps {
   figures: HistoryFigures;
@@ -73,6 +73,8 @@ const useStyles = createThemedStyles(colors => ({
     right: SPACING.md,
     padding: SPACING.sm,
     borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },

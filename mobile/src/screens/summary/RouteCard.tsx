@@ -17,7 +17,7 @@ import { SPACING } from '../../theme/tokens';
 import { RouteLegend } from './RouteLegend';
 import type { WalkSummary } from './summaryQueries';
 
-const MAP_PADDING = { top: 28, right: 28, bottom: 36, left: 28 };
+const MAP_PADDING = { top: 28, right: 28, bottom: 42, left: 28 };
 /** Below this share of the planned length, the legend explains the dimmed lines. */
 const FULLY_WALKED_RATIO = 0.95;
 
@@ -44,13 +44,13 @@ export function RouteCard({
   }, [legs, paths]);
 
   return (
-    <Card>
-      <View>
+    <Card style={styles.card}>
+      <View style={styles.mapFrame}>
         <MapCanvas
           accessibilityLabel={`Map of the outbound and return routes, ${isPartlyWalked ? 'partly' : 'fully'} walked`}
           camera={camera}
           padding={MAP_PADDING}
-          style={styles.map}>
+          style={StyleSheet.absoluteFill}>
           {legs.map(leg => (
             <RouteLine
               key={leg.id}
@@ -87,6 +87,8 @@ export function RouteCard({
 }
 
 const styles = StyleSheet.create({
-  map: { height: 280, pointerEvents: 'none' },
+  // The map takes whatever height the other cards leave on the screen.
+  card: { flexGrow: 1 },
+  mapFrame: { flexGrow: 1, minHeight: 210, pointerEvents: 'none' },
   stats: { paddingTop: SPACING.md, paddingBottom: SPACING.lg },
 });

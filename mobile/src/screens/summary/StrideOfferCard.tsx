@@ -54,27 +54,22 @@ export function StrideOfferCard(): ReactElement | null {
         </View>
       </View>
       <View style={styles.actions}>
-        <Button
-          label={`Keep ${current}`}
-          variant="text"
-          style={styles.action}
-          onPress={() => decline.mutate()}
-        />
-        <Button
-          label={`Use ${offered}`}
-          variant="tonal"
-          style={styles.action}
-          onPress={() => acceptOffer(offerM)}
-        />
+        <Button label={`Keep ${current}`} variant="text" onPress={() => decline.mutate()} />
+        <Button label={`Use ${offered}`} variant="text" onPress={() => acceptOffer(offerM)} />
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, padding: 14 },
-  message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  action: { flexGrow: 1 },
+  card: { paddingHorizontal: SPACING.xs },
+  message: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingTop: 14,
+    paddingHorizontal: 10,
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   details: { flex: 1, gap: 2 },
 });

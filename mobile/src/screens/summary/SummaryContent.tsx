@@ -1,22 +1,24 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { formatShortDay } from '../../history/dateLabels';
 import { countMissingSteps } from '../../history/statistics';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLateSteps } from '../../hooks/useLateSteps';
 import { useToday } from '../../hooks/useToday';
 import { formatTime } from '../../lib/format';
 import type { Walk } from '../../lib/types';
+import { SPACING } from '../../theme/tokens';
 import { WalkStatusBadge } from '../history/WalkStatusBadge';
 import { GoalCard } from './GoalCard';
 import { NoteEditor, NoteText } from './NoteCard';
 import { RouteCard } from './RouteCard';
 import { StrideOfferCard } from './StrideOfferCard';
-import { useGpxExport, type WalkSummary } from './summaryQueries';
+import { SummaryActions } from './SummaryActions';
+import type { WalkSummary } from './summaryQueries';
 import { UnsavedNoteGuard } from './UnsavedNoteGuard';
 import { useNoteDraft } from './useNoteDraft';
 
@@ -49,27 +51,12 @@ function SummaryHeader({ walk, isCompact = false, onBack }: SummaryHeaderProps):
   );
 }
 
-function ExportButton({ walk }: { walk: Walk }): ReactElement {
-  const { mutate, isPending } = useGpxExport();
-  const isLargeText = useIsLargeText();
-  return (
-    <Button
-      label="Export GPX"
-      icon={isLargeText ? undefined : 'export-variant'}
-      variant="tonal"
-      isLoading={isPending}
-      style={styles.action}
-      onPress={() => mutate(walk)}
-    />
-  );
-}
-
 export function ReadOnlySummary({ summary, onClose }: SummaryProps): ReactElement {
   const { walk } = summary;
   return (
     <Screen
       header={<SummaryHeader walk={walk} onBack={onClose} />}
-      footer={<ExportButton walk={walk} />}>
+      footer={<SummaryActions walk={walk} />}>
       <ScreenScrollView>
         <RouteCard summary={summary} />
         <GoalCard walk={walk} />
@@ -86,24 +73,24 @@ export function EditableSummary({ summary, onClose }: SummaryProps): ReactElemen
   const draft = useNoteDraft(walk);
   const [isEditing, setIsEditing] = useState(false);
   const isLargeText = useIsLargeText();
+  // The keyboard may cover the footer's space for the home indicator.
+  const keyboardOffset = SPACING.sm - useBottomPadding();
   const scrollView = useRef<ScrollView>(null);
 
   // The note is the last card. The keyboard resizes the scroll view, and typing resizes its content.
   function revealNote(): void {
-    if (isEditing) {
+    if (isEditing || draft.hasSaveError) {
       scrollView.current?.scrollToEnd();
     }
   }
 
-  const footer = (
-    <View style={styles.actions}>
-      <ExportButton walk={{ ...walk, note: draft.note }} />
-      <Button label="Done" onPress={onClose} style={styles.action} />
-    </View>
-  );
+  const footer = <SummaryActions walk={{ ...walk, note: draft.note }} onDone={onClose} />;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.container}>
       <Screen
         header={<SummaryHeader walk={walk} isCompact={isEditing && isLargeText} />}
         footer={footer}>
@@ -126,8 +113,4 @@ export function EditableSummary({ summary, onClose }: SummaryProps): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  actions: { flexDirection: 'row', gap: 10 },
-  action: { flexGrow: 1, flexShrink: 1 },
-});
+const styles = StyleSheet.create({ container: { flex: 1 } });
