@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Palette } from '../../theme/palettes';
 import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, RADII, SPACING, TYPOGRAPHY } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -44,12 +45,14 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { mode, background, foreground }: ButtonAppearance = APPEARANCES[variant];
+  // Without the icon, two labels in large text still fit side by side.
+  const isIconShown = !useIsLargeText();
   const isText = mode === 'text';
   const iconColor = isDisabled ? 'textSecondary' : foreground;
   const iconElement = isLoading ? (
     <Spinner color={iconColor} />
   ) : (
-    icon && <Icon name={icon} color={iconColor} />
+    icon && isIconShown && <Icon name={icon} color={iconColor} />
   );
 
   return (
@@ -58,7 +61,7 @@ export function Button({
       accessibilityLabel={label}
       onPress={() => !isLoading && onPress()}
       disabled={isDisabled}
-      icon={iconElement && (() => iconElement)}
+      icon={iconElement ? () => iconElement : undefined}
       buttonColor={background && colors[background]}
       textColor={colors[foreground]}
       maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
@@ -85,7 +88,7 @@ export function ButtonRow({ children }: { children: ReactNode[] }): ReactElement
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADII.pill },
-  content: { minHeight: 56, marginHorizontal: -SPACING.sm },
+  content: { minHeight: 56, marginHorizontal: -SPACING.md },
   textContent: { minHeight: MIN_TOUCH_TARGET },
   textLabel: { ...TYPOGRAPHY.heading, fontSize: 15 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },

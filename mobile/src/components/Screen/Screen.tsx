@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
+import { ScrollArea, type ScrollAreaProps } from '../ScrollArea';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -29,16 +30,9 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
 export function ScreenScrollView({
   contentContainerStyle,
   ...props
-}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+}: ScrollAreaProps): ReactElement {
   const styles = useStyles();
-  return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, contentContainerStyle]}
-      {...props}
-    />
-  );
+  return <ScrollArea contentContainerStyle={[styles.content, contentContainerStyle]} {...props} />;
 }
 
 const useStyles = createThemedStyles(colors => ({
@@ -51,5 +45,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: SPACING.lg,
     paddingHorizontal: SPACING.screen,
   },
-  footer: { gap: 10, paddingTop: SPACING.sm, paddingHorizontal: SPACING.screen },
+  footer: { gap: 10, paddingTop: 10, paddingHorizontal: SPACING.screen },
 }));

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useEntrance } from '../../animations/useEntrance';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { RADII, SHADOWS, SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
+import { ScrollArea } from '../ScrollArea';
 
 const ENTRANCE_OFFSET = 120;
 
@@ -30,9 +31,9 @@ export function Sheet({
     <Animated.View
       onLayout={event => onHeightChange?.(event.nativeEvent.layout.height)}
       style={[styles.sheet, { maxHeight, paddingBottom }, entranceStyle]}>
-      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </ScrollArea>
       {footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );
@@ -50,6 +51,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: `0px -1px 0px ${colors.overlayBorder}, ${SHADOWS.sheet}`,
   },
-  content: { gap: SPACING.lg, paddingTop: SPACING.xs, paddingHorizontal: SPACING.screen },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingHorizontal: SPACING.screen },
+  content: { gap: SPACING.lg, paddingVertical: SPACING.xs, paddingHorizontal: SPACING.screen },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.screen },
 }));

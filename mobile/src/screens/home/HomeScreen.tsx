@@ -18,6 +18,9 @@ import { StepsBanner } from './StepsBanner';
 import { TodayWalks } from './TodayWalks';
 import { useTodaySteps } from './useTodaySteps';
 
+/** The height that the full-size ring and the route styles need. */
+const REGULAR_LAYOUT_HEIGHT = 510;
+
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { colors } = useTheme();
   const { settings } = useSettings();
@@ -25,6 +28,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const todayStartMs = useToday();
   const todaySteps = useTodaySteps();
   const [isPulled, setIsPulled] = useState(false);
+  const [isShortViewport, setIsShortViewport] = useState(false);
 
   const stepCount = todaySteps.reading?.stepCount ?? null;
   const isLoading = !todaySteps.reading && !todaySteps.isError;
@@ -63,6 +67,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       }>
       <ScreenScrollView
         testID="home-scroll-view"
+        onLayout={event =>
+          setIsShortViewport(event.nativeEvent.layout.height < REGULAR_LAYOUT_HEIGHT)
+        }
         refreshControl={
           <RefreshControl
             refreshing={isPulled}
@@ -71,7 +78,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           />
         }>
         <StepsBanner todaySteps={todaySteps} />
-        <ProgressCard stepCount={stepCount} isLoading={isLoading} />
+        <ProgressCard
+          stepCount={stepCount}
+          isLoading={isLoading}
+          isCompact={isShortViewport || (stepCount === null && !isLoading)}
+        />
         <Text role="heading" variant="heading" style={styles.sectionTitle}>
           {isDayComplete ? 'Your day' : 'Route style'}
         </Text>

@@ -15,10 +15,7 @@ import { estimateDistanceM, estimateDurationS, getRemainingSteps } from '../../p
 import { SPACING } from '../../theme/tokens';
 import { Confetti } from './Confetti';
 
-const RING_SIZE = 206;
-/** Leaves room for the banner that explains the missing count. */
-const EMPTY_RING_SIZE = 176;
-const LARGE_TEXT_RING_SIZE = 280;
+const RING_SIZES = { compact: 180, regular: 206, largeText: 256 };
 
 function listRemainingStats(remainingSteps: number | null, settings: Settings): Stat[] {
   const labels = ['steps to go', 'distance', 'time'];
@@ -38,26 +35,28 @@ interface ProgressCardProps {
   /** Null when it is unknown. */
   stepCount: number | null;
   isLoading: boolean;
+  isCompact: boolean;
 }
 
-export function ProgressCard({ stepCount, isLoading }: ProgressCardProps): ReactElement {
+export function ProgressCard({ stepCount, isLoading, isCompact }: ProgressCardProps): ReactElement {
   const { settings } = useSettings();
   const { dailyGoal } = settings;
-  const standardRingSize = stepCount === null && !isLoading ? EMPTY_RING_SIZE : RING_SIZE;
-  const ringSize = useIsLargeText() ? LARGE_TEXT_RING_SIZE : standardRingSize;
+  const ringSize = useIsLargeText()
+    ? RING_SIZES.largeText
+    : RING_SIZES[isCompact ? 'compact' : 'regular'];
   const remainingSteps = stepCount === null ? null : getRemainingSteps(dailyGoal, stepCount);
   const countText = stepCount === null ? MISSING_VALUE : formatCount(stepCount);
   const goalText = `of ${formatCount(dailyGoal)} steps`;
   const extraSteps = (stepCount ?? 0) - dailyGoal;
 
   return (
-    <Card style={styles.card}>
+    <Card style={isCompact ? styles.compactCard : styles.card}>
       <View style={styles.centered}>
         {remainingSteps === 0 && <Confetti radius={ringSize / 2} />}
         <ProgressRing
           progress={(stepCount ?? 0) / dailyGoal}
           size={ringSize}
-          strokeWidth={18}
+          strokeWidth={isCompact ? 14 : 18}
           accessibilityLabel="Steps today"
           accessibilityValue={stepCount === null ? 'Not available' : `${countText} ${goalText}`}>
           {isLoading ? (
@@ -84,6 +83,7 @@ export function ProgressCard({ stepCount, isLoading }: ProgressCardProps): React
 
 const styles = StyleSheet.create({
   card: { gap: 26, paddingTop: 28, paddingBottom: 20 },
+  compactCard: { gap: SPACING.md, paddingVertical: 14 },
   centered: { alignItems: 'center', gap: SPACING.sm },
   spinner: { height: 52, justifyContent: 'center' },
 });

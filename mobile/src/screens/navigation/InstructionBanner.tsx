@@ -15,6 +15,8 @@ import { useTheme } from '../../theme/useTheme';
 import { MANEUVER_ICON_SIZE, ManeuverIcon } from './ManeuverIcon';
 import { useWalkView } from './useWalkView';
 
+const DUE_DISTANCE_M = 8;
+
 interface BannerLayoutProps {
   background: keyof Palette;
   icon: ReactNode;
@@ -55,15 +57,16 @@ function BannerLayout({ background, icon, headline, text }: BannerLayoutProps): 
 
 export function InstructionBanner(): ReactElement {
   const { units } = useSettings().settings;
-  const { instruction, phase, distanceText, spokenDistance } = useWalkView(view => ({
+  const { instruction, phase, distanceText, spokenDistance, isDue } = useWalkView(view => ({
     instruction: view.instruction,
     phase: view.phase,
+    isDue: view.instructionDistanceM < DUE_DISTANCE_M,
     distanceText: formatDistance(view.instructionDistanceM, units),
     spokenDistance: formatSpokenDistance(view.instructionDistanceM, units),
   }));
 
   const announceInstruction = useEffectEvent((text: string) =>
-    AccessibilityInfo.announceForAccessibility(`In ${spokenDistance}: ${text}`),
+    AccessibilityInfo.announceForAccessibility(isDue ? text : `${text}, ${spokenDistance}`),
   );
   useEffect(() => {
     announceInstruction(instruction.text);
@@ -73,7 +76,7 @@ export function InstructionBanner(): ReactElement {
     <BannerLayout
       background={TONE_COLORS[PHASE_STYLES[phase].tone].background}
       icon={<ManeuverIcon maneuver={instruction.maneuver} />}
-      headline={distanceText}
+      headline={isDue ? 'Now' : distanceText}
       text={instruction.text}
     />
   );
@@ -85,7 +88,7 @@ export function PausedBanner(): ReactElement {
       background="textPrimary"
       icon={<Icon name="pause" size={MANEUVER_ICON_SIZE} color="onRoute" />}
       headline="Paused"
-      text="Your time and distance are on hold"
+      text="Time and distance are on hold"
     />
   );
 }

@@ -36,7 +36,7 @@ const SYMBOLS: Record<InstructionView['maneuver'], Arrow | IconName> = {
   u_turn: { path: U_TURN },
   stairs: 'stairs',
   arrive: 'flag',
-  'join-route': 'map-marker-path',
+  'join-route': 'navigation-variant',
 };
 
 export function ManeuverIcon({ maneuver }: Pick<InstructionView, 'maneuver'>): ReactElement {

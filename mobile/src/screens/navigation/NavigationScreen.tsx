@@ -74,7 +74,7 @@ export function NavigationScreen({ navigation }: ScreenProps<'Navigation'>): Rea
         <ArrivalSheet onHeightChange={setSheetHeight} />
       ) : (
         <Sheet
-          maxHeight="50%"
+          maxHeight="52%"
           onHeightChange={setSheetHeight}
           footer={
             <ButtonRow>

@@ -81,5 +81,5 @@ const useStyles = createThemedStyles(colors => ({
   bars: { flexDirection: 'row', gap: SPACING.xs, marginTop: -2 },
   track: { flexBasis: 0, height: 6, borderRadius: RADII.pill, backgroundColor: colors.border },
   fill: { height: '100%', borderRadius: RADII.pill },
-  stats: { marginHorizontal: -SPACING.sm, marginBottom: SPACING.xs },
+  stats: { marginHorizontal: -SPACING.sm },
 }));

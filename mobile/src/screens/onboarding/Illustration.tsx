@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RADII } from '../../theme/tokens';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 
@@ -26,14 +27,21 @@ interface IllustrationProps {
 
 export function Illustration({ drawing, children }: IllustrationProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const [scale, setScale] = useState(1);
   return (
-    <View aria-hidden style={styles.frame}>
+    <View
+      aria-hidden
+      style={[styles.frame, isLargeText && styles.shortFrame]}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setScale(Math.min(layout.width, layout.height) / CANVAS_SIZE)
+      }>
       <View style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`}>
           {drawing}
         </Svg>
       </View>
-      <View style={styles.canvas}>{children}</View>
+      <View style={[styles.canvas, { transform: [{ scale }] }]}>{children}</View>
     </View>
   );
 }
@@ -52,13 +60,24 @@ interface OverlayProps {
 /** Centres views on a point in canvas coordinates. */
 export function Overlay({ x, y, children }: OverlayProps): ReactElement {
   const styles = useStyles();
-  const toOffset = (position: number) => `${(position / CANVAS_SIZE - 0.5) * 100}%` as const;
-  return <View style={[styles.overlay, { left: toOffset(x), top: toOffset(y) }]}>{children}</View>;
+  const offset = { left: x - CANVAS_SIZE / 2, top: y - CANVAS_SIZE / 2 };
+  return <View style={[styles.overlay, offset]}>{children}</View>;
+}
+
+/** An `Overlay` for decorative text, which in large sizes would cover the drawing. */
+export function LabelOverlay(props: OverlayProps): ReactElement | null {
+  return useIsLargeText() ? null : <Overlay {...props} />;
 }
 
 const useStyles = createThemedStyles(colors => ({
-  frame: { ...FRAME_STYLE, alignItems: 'center', backgroundColor: colors.primaryContainer },
-  canvas: { position: 'absolute', height: '100%', aspectRatio: 1 },
+  frame: {
+    ...FRAME_STYLE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primaryContainer,
+  },
+  shortFrame: { minHeight: 130 },
+  canvas: { position: 'absolute', width: CANVAS_SIZE, height: CANVAS_SIZE },
   overlay: {
     position: 'absolute',
     width: '100%',

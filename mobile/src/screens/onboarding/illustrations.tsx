@@ -9,7 +9,7 @@ import { formatCount, formatDuration } from '../../lib/format';
 import { DAILY_GOAL_RANGE, STRIDE_RANGE_M } from '../../lib/settingRanges';
 import { estimateDistanceM, estimateDurationS } from '../../planning/target';
 import { useTheme } from '../../theme/useTheme';
-import { Illustration, Overlay, StreetGrid } from './Illustration';
+import { Illustration, LabelOverlay, Overlay, StreetGrid } from './Illustration';
 
 const OUTBOUND_PATH =
   'M65 270V190a20 20 0 0 1 20-20H150a20 20 0 0 0 20-20V90a20 20 0 0 1 20-20H275';
@@ -27,12 +27,12 @@ export function IdeaIllustration(): ReactElement {
           <Path d={RETURN_PATH} stroke={colors.returnRoute} />
         </G>
       }>
-      <Overlay x={88} y={120}>
+      <LabelOverlay x={88} y={120}>
         <PhaseBadge phase={1} />
-      </Overlay>
-      <Overlay x={204} y={220}>
+      </LabelOverlay>
+      <LabelOverlay x={204} y={220}>
         <PhaseBadge phase={2} />
-      </Overlay>
+      </LabelOverlay>
       <Overlay x={65} y={270}>
         <PinSymbol kind="home" size={44} />
       </Overlay>
@@ -69,9 +69,9 @@ export function StepsIllustration(): ReactElement {
       <Overlay x={84} y={108}>
         <Icon name="heart" size={36} color="error" />
       </Overlay>
-      <Overlay x={226} y={64}>
+      <LabelOverlay x={226} y={64}>
         <Badge label="Steps to go" tone="outbound" />
-      </Overlay>
+      </LabelOverlay>
     </Illustration>
   );
 }
@@ -103,9 +103,9 @@ export function LocationIllustration(): ReactElement {
       <Overlay x={275} y={70}>
         <PinSymbol kind="destination" size={44} />
       </Overlay>
-      <Overlay x={250} y={120}>
+      <LabelOverlay x={250} y={120}>
         <Badge label="Turn right" tone="outbound" />
-      </Overlay>
+      </LabelOverlay>
     </Illustration>
   );
 }
@@ -131,12 +131,12 @@ export function GoalIllustration({ dailyGoal }: { dailyGoal: number }): ReactEle
           <Icon name="shoe-print" size={64} color="accent" />
         </ProgressRing>
       </Overlay>
-      <Overlay x={170} y={298}>
+      <LabelOverlay x={170} y={298}>
         <Badge
           label={`About ${formatDuration(estimateDurationS(distanceM))} on foot`}
           tone="outbound"
         />
-      </Overlay>
+      </LabelOverlay>
     </Illustration>
   );
 }

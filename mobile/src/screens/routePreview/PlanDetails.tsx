@@ -13,8 +13,8 @@ import { estimateSteps } from '../../planning/target';
 import { PHASE_STYLES } from '../../theme/phases';
 import { RADII, SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import type { PlanProblem, StoredPlan } from './generatePlan';
-import { describeIssues, describeProblem } from './planMessages';
+import type { StoredPlan } from './generatePlan';
+import { describeIssues } from './planMessages';
 
 function LegLabel({ leg }: { leg: RouteLeg }): ReactElement {
   const { colors } = useTheme();
@@ -33,21 +33,13 @@ function LegLabel({ leg }: { leg: RouteLeg }): ReactElement {
   );
 }
 
-interface PlanDetailsProps {
-  storedPlan: StoredPlan;
-  /** Why the last regeneration produced no route. */
-  problem: PlanProblem | null;
-}
-
-export function PlanDetails({ storedPlan, problem }: PlanDetailsProps): ReactElement {
+export function PlanDetails({ storedPlan }: { storedPlan: StoredPlan }): ReactElement {
   const { settings } = useSettings();
   const { plan, legs } = storedPlan;
   const isAccepted = plan.issues.length === 0;
-  const notice = problem && describeProblem(problem, settings.units);
 
   return (
     <>
-      {notice && <Banner icon={notice.icon} title={`${notice.title}.`} detail={notice.message} />}
       <Header title="Your walk" caption={STRATEGY_OPTIONS[plan.strategy].label}>
         <Badge label={`${Math.round(plan.newStreetsPct)}% new streets`} />
       </Header>

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { Fragment, type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapCanvas } from '../../components/MapCanvas';
@@ -7,11 +7,16 @@ import { MapPin } from '../../components/MapPin';
 import { PositionMarker } from '../../components/PositionMarker';
 import { RouteLine } from '../../components/RouteLine';
 import { useSettings } from '../../context/AppDataContext';
+import { useServices } from '../../context/ServicesContext';
 import type { MapCamera } from '../../device/map';
 import { createHomeCamera } from '../../hooks/useHomePoint';
 import { getHomePoint } from '../../lib/geometry';
 import { MIN_TOUCH_TARGET, SPACING } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { isAtHome, type PlanProblem, type StoredPlan } from './generatePlan';
+
+/** The outbound line hides the return line where they share a street, so a stripe marks it. */
+const SHARED_STREET_STRIPE_WIDTH = 2;
 
 interface PlanMapProps {
   storedPlan: StoredPlan | null;
@@ -27,6 +32,8 @@ export function PlanMap({
   sheetHeight,
 }: PlanMapProps): ReactElement {
   const { settings } = useSettings();
+  const { map } = useServices();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const plan = storedPlan?.plan;
   const home = plan?.home ?? getHomePoint(settings);
@@ -60,7 +67,7 @@ export function PlanMap({
         isInteractive
         style={StyleSheet.absoluteFill}>
         {plan && (
-          <>
+          <Fragment key={`${storedPlan.walk.id}:${isDimmed}`}>
             <RouteLine
               coordinates={plan.inbound.geometry}
               color="returnRoute"
@@ -71,8 +78,15 @@ export function PlanMap({
               color="outboundRoute"
               isDimmed={isDimmed}
             />
+            {plan.issues.includes('high-overlap') && !isDimmed && (
+              <map.Line
+                coordinates={plan.inbound.geometry}
+                color={colors.returnRoute}
+                width={SHARED_STREET_STRIPE_WIDTH}
+              />
+            )}
             <MapPin kind="destination" coordinate={plan.destination} />
-          </>
+          </Fragment>
         )}
         <MapPin kind="home" coordinate={home} />
         {start && !isAtHome(start, home) && <PositionMarker coordinate={start} />}

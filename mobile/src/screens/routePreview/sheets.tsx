@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { Button, type ButtonProps, ButtonRow } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Spinner } from '../../components/Spinner';
@@ -96,11 +97,16 @@ export function PlanSheet({
   onStart,
   onHeightChange,
 }: PlanSheetProps): ReactElement {
+  const { units } = useSettings().settings;
+  const notice = problem && describeProblem(problem, units);
   return (
     <Sheet
       onHeightChange={onHeightChange}
       footer={
         <>
+          {notice && (
+            <Banner icon={notice.icon} title={`${notice.title}.`} detail={notice.message} />
+          )}
           <ButtonRow>
             <Button
               variant="tonal"
@@ -125,7 +131,7 @@ export function PlanSheet({
           )}
         </>
       }>
-      <PlanDetails storedPlan={storedPlan} problem={problem} />
+      <PlanDetails storedPlan={storedPlan} />
     </Sheet>
   );
 }
