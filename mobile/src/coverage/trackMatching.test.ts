@@ -1,3 +1,4 @@
+import { readSamplePlans } from '../../test/guidance/samplePlans';
 import { createSeededRandom } from '../../test/seededRandom';
 import { createLine, createPlannedWalk, createTrack } from '../../test/walkFixtures';
 import { createRuler, measureLengthM } from '../lib/geometry';
@@ -53,6 +54,19 @@ it.each([1, 2, 3, 4, 5])(
   },
 );
 
+it('returns the full length of both legs on real streets', () => {
+  for (const { legs } of readSamplePlans()) {
+    const track = createTrack(
+      'walk',
+      legs.flatMap(leg => leg.geometry),
+      STARTED_AT,
+    );
+    expect(
+      matchTrack(legs, STARTED_AT, track).map(path => measureLengthM(path.coordinates)),
+    ).toEqual(legs.map(leg => expect.closeTo(leg.distanceM, -1)));
+  }
+});
+
 it('stops where the walk was abandoned', () => {
   expect(describePaths(createTrackThrough([0, 0], [600, 0], [600, 200]))).toEqual([[1, 800]]);
 });
@@ -98,6 +112,13 @@ it('covers the start of the route when the first fix comes late', () => {
 it('ignores an outlier', () => {
   const track = FULL_TRACK.map((point, index) =>
     index === 30 ? moveTrackPoint(point, 0, 200) : point,
+  );
+  expect(describePaths(track)).toEqual(BOTH_LEGS);
+});
+
+it('ignores an outlier that lands on the other leg', () => {
+  const track = FULL_TRACK.map((point, index) =>
+    index === 30 ? moveTrackPoint(point, 0, 600) : point,
   );
   expect(describePaths(track)).toEqual(BOTH_LEGS);
 });

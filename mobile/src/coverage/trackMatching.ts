@@ -195,13 +195,19 @@ export function matchTrack(legs: LegPair, startedAt: string, track: TrackPoint[]
   };
   let detour: LonLat[] = [];
 
-  for (const sample of sampleTrack(track, route.ruler)) {
+  const samples = sampleTrack(track, route.ruler);
+  for (const [index, sample] of samples.entries()) {
     const match = matchSample(route, sample, previous);
     if (!match) {
       detour.push(sample.point);
       continue;
     }
     const { progressM, isContinuous } = match;
+    const next = samples.at(index + 1);
+    if (!isContinuous && next && matchSample(route, next, previous)?.isContinuous) {
+      // An outlier that landed on another part of the route.
+      continue;
+    }
     if (detour.length >= MIN_DETOUR_SAMPLE_COUNT) {
       detourPaths.push(...toDetourPaths(route, detour, previous.progressM, progressM));
     } else if (isContinuous) {
