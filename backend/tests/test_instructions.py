@@ -112,6 +112,21 @@ def test_staggered_junction_is_one_instruction(server):
     ]
 
 
+def test_turn_that_begins_to_the_other_side_tells_both_parts(server):
+    town = StreetMap().add_way((0, 0), JUNCTION, name="Mill Lane")
+    town.add_way((200, -100), JUNCTION, (200, 15), (200, 100), name="High Street")
+    town.add_way((200, 15), (350, -100), name="Oak Road")
+    route = get_route(server, town, (0, 0), (350, -100))
+    assert list_instructions(route)[1] == "Turn left, then right onto Oak Road"
+
+
+def test_steps_down_to_an_underpass_say_so(server):
+    town = create_mill_lane().add_way((400, 0), (410, 0), highway="steps")
+    town.add_way((410, 0), (470, 0), highway="footway", tunnel="yes").add_way((470, 0), (600, 0))
+    route = get_route(server, town, (0, 0), (600, 0))
+    assert list_instructions(route)[1] == "Take the steps to the underpass"
+
+
 @pytest.mark.parametrize("branches", [[], [(100, 0), (112, 0)], [(100, 4), (112, 4)]], ids=str)
 def test_jog_over_a_crossing_has_no_instruction(server, branches):
     town = StreetMap().add_way((0, 0), (100, 0), (100, 4), highway="footway")

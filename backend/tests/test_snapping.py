@@ -56,3 +56,10 @@ def test_end_beside_an_enclosed_network_snaps_to_the_network_of_the_start(server
     town = StreetMap().add_way((0, 0), (5000, 0)).add_way((500, 100), (3000, 100))
     server.import_map(town)
     assert list_points(server.get_route((0, 0), (1000, 90)))[-1] == (1000, 0)
+
+
+@pytest.mark.parametrize(("end", "expected"), [((260, 100), (260, 0)), ((210, 100), (200, 100))])
+def test_end_snaps_to_a_driveway_only_when_it_is_right_beside_it(server, end, expected):
+    town = StreetMap().add_way((0, 0), (200, 0), (400, 0))
+    server.import_map(town.add_way((200, 0), (200, 120), highway="service", service="driveway"))
+    assert list_points(server.get_route((0, 0), end))[-1] == expected

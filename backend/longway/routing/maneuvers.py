@@ -52,17 +52,15 @@ def classify_fork(itinerary: Itinerary, index: int) -> Maneuver | None:
 
 
 def choose_sidestep_action(itinerary: Itinerary, decision: Decision) -> Action | None:
-    """Tell a step to the side that the decision's whole turn would hide, or show as a U-turn."""
+    """Tell a step to the side that the decision's whole turn would hide or contradict."""
     is_straight = abs(decision.turn_deg) <= MAX_STRAIGHT_DEG
-    if is_straight and CROSSING_LABEL in itinerary.labels[decision.first : decision.last]:
-        return "straight", CROSS_STREET
-    if is_straight or abs(decision.turn_deg) > MAX_TURN_DEG:
-        first, second = (
-            classify_turn(decision.first_turn_deg),
-            classify_turn(decision.last_turn_deg),
-        )
-        if first != "straight" != second:
-            return first, phrase_two_turns(first, second)
+    is_reversal = abs(decision.turn_deg) > MAX_TURN_DEG
+    is_opposite = decision.turn_deg * decision.first_turn_deg < 0
+    if not is_reversal and CROSSING_LABEL in itinerary.labels[decision.first : decision.last]:
+        return ("straight", CROSS_STREET) if is_straight else None
+    first, second = classify_turn(decision.first_turn_deg), classify_turn(decision.last_turn_deg)
+    if (is_straight or is_reversal or is_opposite) and first != "straight" != second:
+        return first, phrase_two_turns(first, second)
     return None
 
 

@@ -4,7 +4,7 @@ from typing import NamedTuple
 
 import numpy as np
 
-from longway.routing.edges import WayFlag
+from longway.routing.edges import WayFlag, WayType
 from longway.routing.geometry import to_columns
 from longway.routing.graph import SAMPLE_SPACING_M, StreetGraph
 from longway.routing.types import Points
@@ -15,6 +15,10 @@ OFF_SURFACE_FLAGS = WayFlag.BRIDGE | WayFlag.TUNNEL | WayFlag.TIME_RESTRICTED
 OFF_SURFACE_PENALTY_M = 30.0
 # A point this close to an edge was taken from an earlier route, which the next must continue.
 ON_EDGE_DISTANCE_M = 0.5
+# A point in open country should lead to a street, and not up somebody's drive.
+SERVICE_TYPES = (WayType.SERVICE, WayType.MINOR_SERVICE)
+ON_SERVICE_ROAD_DISTANCE_M = 25.0
+SERVICE_ROAD_FACTOR = 3.0
 
 
 class Snap(NamedTuple):
@@ -48,6 +52,15 @@ def project_on_segment(point: complex, start: complex, end: complex) -> complex:
     return start if fraction <= 0 else end if fraction >= 1 else start + (end - start) * fraction
 
 
+def score_edge(graph: StreetGraph, edge: int, distance_m: float) -> float:
+    """Return the distance to an edge, increased if the edge is unlikely to be the one meant."""
+    if distance_m > ON_EDGE_DISTANCE_M and graph.flags.item(edge) & OFF_SURFACE_FLAGS:
+        return distance_m + OFF_SURFACE_PENALTY_M
+    if distance_m > ON_SERVICE_ROAD_DISTANCE_M and graph.way_types.item(edge) in SERVICE_TYPES:
+        return distance_m * SERVICE_ROAD_FACTOR
+    return distance_m
+
+
 def snap_to_samples(
     graph: StreetGraph, target: complex, samples: list[int], sample_distances_m: list[float]
 ) -> Snap:
@@ -59,14 +72,11 @@ def snap_to_samples(
             break
         segment_point = graph.samples.segment_points.item(sample)
         point = project_on_segment(target, get_point(segment_point), get_point(segment_point + 1))
-        score_m = abs(point - target)
-        if score_m >= best_score_m:
-            continue
-        edge = graph.samples.edges.item(sample)
-        if score_m > ON_EDGE_DISTANCE_M and graph.flags.item(edge) & OFF_SURFACE_FLAGS:
-            score_m += OFF_SURFACE_PENALTY_M
-        if score_m < best_score_m:
-            best_score_m, best = score_m, (edge, segment_point, point)
+        distance_m = abs(point - target)
+        if distance_m < best_score_m:
+            edge = graph.samples.edges.item(sample)
+            if (score_m := score_edge(graph, edge, distance_m)) < best_score_m:
+                best_score_m, best = score_m, (edge, segment_point, point)
 
     edge, segment_point, point = best
     passed = [*graph.points[graph.point_offsets.item(edge) : segment_point + 1].tolist(), point]

@@ -15,8 +15,8 @@ from longway.streets.repository import list_regions, list_tile_sizes, load_edges
 from longway.streets.tiles import TileRange
 
 REGION_REFRESH_INTERVAL_S = 1.0
-# About 100 MB: a point and its share of the edges, matrix and index take about 100 bytes.
-MAX_CACHED_POINT_COUNT = 1_000_000
+# About 75 MB: a point and its share of the edges, matrix and index take about 100 bytes.
+MAX_CACHED_POINT_COUNT = 750_000
 # A miss also loads the tiles around it, while the total stays small, for the requests that follow.
 MAX_PREFETCH_TILE_MARGIN = 12
 MAX_PREFETCH_BYTES = 6_000_000
@@ -80,8 +80,14 @@ class GraphCache:
             edges = load_edges(tiles)
             if edges is None:
                 return None
+            self._evict_for(len(edges.node_keys))
             graph = self._graphs[tiles] = build_graph(edges)
             return graph
+
+    def _evict_for(self, point_count: int) -> None:
+        """Evict before building, because a build briefly needs twice the memory of its graph."""
+        while self._graphs and self._graphs.currsize + point_count > self._graphs.maxsize:
+            self._graphs.popitem()
 
     def _is_in_known_region(self, position: Floats, margin_m: float) -> bool:
         return any(region.bounds.pad(margin_m).contains(position) for region in self._regions)

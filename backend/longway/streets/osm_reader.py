@@ -10,7 +10,7 @@ from typing import NamedTuple
 
 import osmium
 import shapely
-from osmium.filter import IdFilter, KeyFilter, TagFilter
+from osmium.filter import KeyFilter, TagFilter
 
 from longway.routing.edges import WayFlag, WayType
 from longway.streets.access import (
@@ -93,11 +93,12 @@ class OsmReader:
             assert isinstance(relation, osmium.osm.Relation)
             flags[relation.id] = classify_green_area(dict(relation.tags))
             for member in relation.members:
-                if member.type == "w" and member.ref > 0:
+                if member.type == "w":
                     relations_by_way[member.ref].append(relation.id)
         outlines = defaultdict(list)
-        for way in self._iterate_located_ways(IdFilter(relations_by_way)):
-            if len(outline := list_outline(way)) > 1:
+        # osmium's IdFilter would be faster, but its memory grows with the range of the ids.
+        for way in self._iterate_located_ways():
+            if way.id in relations_by_way and len(outline := list_outline(way)) > 1:
                 line = shapely.LineString(outline)
                 for relation_id in relations_by_way[way.id]:
                     outlines[relation_id].append(line)
@@ -105,9 +106,11 @@ class OsmReader:
             if not (area := shapely.build_area(shapely.MultiLineString(lines))).is_empty:
                 yield GreenArea(flags[relation_id], area)
 
-    def _iterate_located_ways(self, way_filter: osmium.BaseFilter) -> Iterator[osmium.osm.Way]:
+    def _iterate_located_ways(self, *filters: osmium.BaseFilter) -> Iterator[osmium.osm.Way]:
         processor = osmium.FileProcessor(self._path, osmium.osm.WAY)
-        for way in processor.with_filter(way_filter).with_filter(self._locations):
+        for way_filter in filters:
+            processor.with_filter(way_filter)
+        for way in processor.with_filter(self._locations):
             assert isinstance(way, osmium.osm.Way)
             yield way
 
