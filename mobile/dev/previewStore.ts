@@ -13,8 +13,9 @@ export interface PreviewState extends DeviceState {
   isWalking: boolean;
   isOffRoute: boolean;
   speedMps: number;
-  /** Identifies the leg to which `progressM` refers. */
+  /** The walk and phase to which `legLengthM` and `progressM` refer. */
   legKey: string | null;
+  legLengthM: number;
   progressM: number;
   isStepCountLagging: boolean;
   /** Steps walked that have not reached `todaySteps`. */
@@ -32,6 +33,7 @@ const INITIAL_PREVIEW_STATE: PreviewState = {
   isOffRoute: false,
   speedMps: 14,
   legKey: null,
+  legLengthM: 0,
   progressM: 0,
   isStepCountLagging: false,
   pendingSteps: 0,

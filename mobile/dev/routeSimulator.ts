@@ -16,27 +16,31 @@ async function findActiveLeg(walks: WalkRepository): Promise<RouteLeg | null> {
 
 /** A recomputed leg keeps its walked part, so the search starts at the previous progress. */
 function followLeg(state: PreviewState, leg: RouteLeg): Partial<PreviewState> {
-  const phaseKey = `${leg.walkId}:${leg.phase}:`;
-  const legKey = `${phaseKey}${leg.distanceM}`;
-  if (legKey === state.legKey) {
+  const ruler = createRuler(leg.geometry[0]);
+  const legKey = `${leg.walkId}:${leg.phase}`;
+  const legLengthM = ruler.lineDistance(leg.geometry);
+  if (legKey !== state.legKey) {
+    return { legKey, legLengthM, progressM: 0, isOffRoute: false };
+  }
+  if (legLengthM === state.legLengthM) {
     return {};
   }
-  if (!state.legKey?.startsWith(phaseKey)) {
-    return { legKey, progressM: 0, isOffRoute: false };
-  }
-  const ruler = createRuler(state.position);
   const rest = ruler.lineSliceAlong(state.progressM, Infinity, leg.geometry);
   const line = rest.length > 1 ? rest : leg.geometry;
   const remainingM = ruler.lineDistance(ruler.lineSlice(state.position, line.at(-1)!, line));
-  return { legKey, progressM: ruler.lineDistance(leg.geometry) - remainingM, isOffRoute: false };
+  return { legLengthM, progressM: legLengthM - remainingM, isOffRoute: false };
 }
 
 /** Walks straight to the leg first, then along it. */
-function advanceWalker(state: PreviewState, line: LonLat[], distanceM: number) {
-  const ruler = createRuler(state.position);
+function advanceWalker(
+  state: PreviewState,
+  line: LonLat[],
+  distanceM: number,
+): Partial<PreviewState> {
+  const ruler = createRuler(line[0]);
   const entry = ruler.along(line, state.progressM);
   const approachM = Math.min(distanceM, ruler.distance(state.position, entry));
-  const progressM = Math.min(ruler.lineDistance(line), state.progressM + distanceM - approachM);
+  const progressM = Math.min(state.legLengthM, state.progressM + distanceM - approachM);
   const walkedM = approachM + progressM - state.progressM;
   return {
     position:
@@ -61,7 +65,7 @@ function getOffRoutePosition(position: LonLat, line: LonLat[]): LonLat {
 }
 
 function moveWalker(leg: RouteLeg, elapsedMs: number): void {
-  previewStore.setState(state => followLeg(state, leg));
+  previewStore.setState(followLeg(previewStore.getState(), leg));
   const state = previewStore.getState();
   if (state.isOffRoute) {
     const position = getOffRoutePosition(state.position, leg.geometry);

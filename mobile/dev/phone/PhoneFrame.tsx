@@ -2,6 +2,7 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 import {
   useEffect,
   useMemo,
+  useRef,
   useState,
   type CSSProperties,
   type MouseEvent,
@@ -14,6 +15,7 @@ import { PREFERENCES_KEY } from '../../src/context/appData';
 import { formatTime } from '../../src/lib/format';
 import type { Preferences } from '../../src/lib/types';
 import { previewStore } from '../previewStore';
+import { observeText } from './observeText';
 import { PHONE_MODELS } from './phoneModels';
 import './phone.css';
 
@@ -77,6 +79,8 @@ export function PhoneFrame({ children }: { children: ReactNode }) {
   const hasKeyboard = useStore(previewStore, state => state.hasKeyboard);
   const isForeground = useStore(previewStore, state => state.isForeground);
   const windowHeight = useWindowDimensions().height;
+  const appRef = useRef<HTMLElement>(null);
+  useEffect(() => (fontScale === 1 ? undefined : observeText(appRef.current!)), [fontScale]);
 
   const { width, height, top, bottom, keyboardHeight } = model;
   const insets = useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]);
@@ -93,7 +97,7 @@ export function PhoneFrame({ children }: { children: ReactNode }) {
   return (
     <div className="phone" data-testid="phone" data-home-button={bottom === 0} style={variables}>
       <div className="phone-screen" onMouseDown={keepTextFocus}>
-        <main className="app" inert={!isForeground}>
+        <main ref={appRef} className="app" inert={!isForeground}>
           <SafeAreaFrameContext value={frame}>
             <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
           </SafeAreaFrameContext>

@@ -30,9 +30,9 @@
   scrollbar-width: none;
 }
 
-/* Dynamic Type scales text and inputs, but not icon glyphs. */
-.app [dir='auto']:not([style*='MaterialDesignIcons']) {
-  zoom: var(--font-scale);
+[data-scaled-text] {
+  font-size: calc(var(--font-size) * var(--font-scale)) !important;
+  line-height: calc(var(--line-height) * var(--font-scale)) !important;
 }
 
 .status-bar,

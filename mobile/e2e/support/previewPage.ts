@@ -4,6 +4,9 @@ import type { PreviewState } from '../../dev/previewStore';
 const START_TIME = '2027-01-10T09:30:00+01:00';
 const WALKING_SPEED_MPS = 1.4;
 const CLOCK_STEP_S = 10;
+/** Near a leg's end, long steps of the clock could skip the whole arrival countdown. */
+const FINAL_APPROACH_M = 50;
+const FINAL_APPROACH_CLOCK_STEP_S = 2;
 const MAX_WALK_DURATION_S = 3600;
 const ANIMATION_DURATION_MS = 450;
 
@@ -118,8 +121,13 @@ export class PreviewPage {
     await this.walkDuring(async () => {
       let elapsedS = 0;
       while (elapsedS < MAX_WALK_DURATION_S && !(await this.getText(text).isVisible())) {
-        await this.advanceClock(CLOCK_STEP_S);
-        elapsedS += CLOCK_STEP_S;
+        const remainingM = await this.page.evaluate(() => {
+          const { legLengthM, progressM } = window.preview.getState();
+          return legLengthM - progressM;
+        });
+        const stepS = remainingM < FINAL_APPROACH_M ? FINAL_APPROACH_CLOCK_STEP_S : CLOCK_STEP_S;
+        await this.advanceClock(stepS);
+        elapsedS += stepS;
       }
     });
     await this.expectText(text);

@@ -63,7 +63,7 @@ export const tourLongStreetName: Tour = async (preview, visit) => {
   await replaceStreetNames(preview.page, LONG_STREET_NAME);
   await preview.skipOnboarding();
   await preview.startWalk();
-  await preview.walkFor(60);
+  await preview.walkFor(240);
   await visit('navigation-long-street-name', LONG_STREET_NAME);
   await preview.setState({ accuracyM: 80 });
   await preview.advanceClock(20);
