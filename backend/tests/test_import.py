@@ -52,6 +52,13 @@ def test_file_with_ways_before_nodes_imports(server, tmp_path):
     assert get_departure(server) == "Head east on Mill Lane"
 
 
+def test_file_saved_by_an_editor_with_negative_ids_imports(server, tmp_path):
+    path = create_street().write(tmp_path / "drawn.osm")
+    path.write_text(path.read_text().replace('id="', 'id="-').replace('ref="', 'ref="-'))
+    server.import_file(path)
+    assert get_departure(server) == "Head east on Mill Lane"
+
+
 def test_route_crosses_many_tile_borders(server):
     server.import_map(StreetMap().add_way(*((step, step) for step in range(-4000, 4001, 250))))
     route = server.get_route((-4000, -4000), (4000, 4000))

@@ -163,6 +163,17 @@ def test_path_that_leads_away_from_a_street_does_not_take_its_name(server, path)
     assert list_instructions(get_route(server, town, *path))[0].endswith("on the path")
 
 
+def test_sidewalk_round_a_corner_is_a_turn_onto_the_next_street(server):
+    town = create_mill_lane().add_way(JUNCTION, (200, 200), name="Oak Road")
+    sidewalk = ((0, 0), (0, 8), (189, 8), (192, 11), (192, 200))
+    town.add_way(*sidewalk, highway="footway", footway="sidewalk")
+    assert list_instructions(get_route(server, town, (50, 8), (192, 200))) == [
+        "Head east on Mill Lane",
+        "Turn left onto Oak Road",
+        ARRIVAL,
+    ]
+
+
 def test_street_name_stays_text(server):
     name = "Улица <b>'; DROP TABLE tile; & Söhne"
     town = StreetMap().add_way((0, 0), (0, 200), name=name)

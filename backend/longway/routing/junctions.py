@@ -88,4 +88,8 @@ def find_continuations(edges: Edges, arc_junctions: Ints, headings_deg: Floats) 
     is_only_option = np.isinf(second_scores) | (
         (second_scores >= MINOR_SERVICE_HANDICAP_DEG) & (best_scores < MINOR_SERVICE_HANDICAP_DEG)
     )
-    return Continuations(likeliest, second, np.where(is_clear | is_only_option, likeliest, NO_ARC))
+    # To a walker, a sidewalk that bends from one street into another is a junction.
+    old_names, new_names = edges.name_indices.repeat(2), edges.name_indices[likeliest >> 1]
+    is_corner = (old_names != new_names) & (np.minimum(old_names, new_names) != UNNAMED)
+    is_obvious = is_clear | (is_only_option & (is_straight | ~is_corner))
+    return Continuations(likeliest, second, np.where(is_obvious, likeliest, NO_ARC))

@@ -5,6 +5,7 @@ Each pass reads one kind of object, so their order in the file does not matter.
 
 from collections import defaultdict
 from collections.abc import Iterator
+from functools import cached_property
 from pathlib import Path
 from typing import NamedTuple
 
@@ -106,6 +107,15 @@ class OsmReader:
             if not (area := shapely.build_area(shapely.MultiLineString(lines))).is_empty:
                 yield GreenArea(flags[relation_id], area)
 
+    @cached_property
+    def _unpublished_locations(self) -> dict[int, osmium.osm.Location]:
+        """Editors give new nodes negative ids, which osmium's index leaves out."""
+        return {
+            node.id: osmium.osm.Location(node.lon, node.lat)
+            for node in osmium.FileProcessor(self._path, osmium.osm.NODE)
+            if isinstance(node, osmium.osm.Node) and node.id < 0
+        }
+
     def _iterate_located_ways(self, *filters: osmium.BaseFilter) -> Iterator[osmium.osm.Way]:
         processor = osmium.FileProcessor(self._path, osmium.osm.WAY)
         for way_filter in filters:
@@ -119,6 +129,8 @@ class OsmReader:
         runs: list[list[Node]] = [[]]
         for reference in way.nodes:
             location = reference.location
+            if reference.ref < 0:
+                location = self._unpublished_locations.get(reference.ref, location)
             if not location.valid():
                 runs.append([])
                 continue

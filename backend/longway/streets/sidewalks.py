@@ -2,12 +2,13 @@
 
 from dataclasses import replace
 from math import radians, sin
+from typing import NamedTuple
 
 import numpy as np
 import shapely
 
 from longway.routing.edges import UNNAMED, Edges, WayFlag, WayType
-from longway.routing.geometry import Projection, sample_segments, to_columns
+from longway.routing.geometry import Projection, measure_segments, sample_segments, to_columns
 from longway.routing.types import Bools, Floats, Ints, Points
 
 SAMPLE_SPACING_M = 10.0
@@ -19,21 +20,33 @@ MIN_SIDEWALK_SHARE = 0.3
 MIN_PATH_SHARE = 0.6
 
 
-def list_segments(edges: Edges, points: Points, is_listed: Bools) -> tuple[Points, Points, Ints]:
-    """Return the start, end and edge of each segment of the listed edges."""
+class Matches(NamedTuple):
+    """The samples of paths that have a parallel street beside them, in the order of the points."""
+
+    segment_points: Ints
+    paths: Ints
+    lengths_m: Floats
+    street_names: Ints
+    is_main_road: Bools
+
+
+def list_segments(edges: Edges, points: Points, is_listed: Bools) -> tuple[Ints, Ints]:
+    """Return the first point and the edge of each segment of the listed edges."""
     starts, segment_edges = edges.list_segments()
     kept = is_listed[segment_edges] & (points[starts] != points[starts + 1])
-    return points[starts[kept]], points[starts[kept] + 1], segment_edges[kept]
+    return starts[kept], segment_edges[kept]
 
 
-def match_samples(edges: Edges, points: Points) -> tuple[Ints, Ints, Floats]:
-    """Return the path, nearest parallel street and length of each sample that has such a street."""
+def match_samples(edges: Edges) -> Matches:
+    points = Projection(edges.positions[0]).project(edges.positions)
     is_at_surface = edges.flags & WayFlag.TUNNEL == 0
     is_sidewalk = edges.way_types == WayType.SIDEWALK
     is_path = (is_sidewalk | (edges.way_types == WayType.PATH)) & is_at_surface
     is_street = (edges.way_types >= WayType.RESIDENTIAL) & is_at_surface
-    path_starts, path_ends, paths = list_segments(edges, points, is_path)
-    street_starts, street_ends, streets = list_segments(edges, points, is_street)
+    path_points, paths = list_segments(edges, points, is_path)
+    street_points, streets = list_segments(edges, points, is_street)
+    path_starts, path_ends = points[path_points], points[path_points + 1]
+    street_starts, street_ends = points[street_points], points[street_points + 1]
     samples, sample_owners, lengths_m = sample_segments(path_starts, path_ends, SAMPLE_SPACING_M)
 
     lines = shapely.linestrings(np.stack([to_columns(street_starts), to_columns(street_ends)], 1))
@@ -58,27 +71,46 @@ def match_samples(edges: Edges, points: Points) -> tuple[Ints, Ints, Floats]:
     pairs = pairs[np.argsort(distances_m[pairs])]
     matched_samples, nearest = np.unique(pair_samples[pairs], return_index=True)
     matched_streets = streets[pair_lines[pairs[nearest]]]
-    return paths[sample_owners[matched_samples]], matched_streets, lengths_m[matched_samples]
+    return Matches(
+        segment_points=path_points[sample_owners[matched_samples]],
+        paths=paths[sample_owners[matched_samples]],
+        lengths_m=lengths_m[matched_samples],
+        street_names=edges.name_indices[matched_streets],
+        is_main_road=edges.way_types[matched_streets] >= WayType.SECONDARY,
+    )
+
+
+def split_at_corners(edges: Edges, matches: Matches) -> tuple[Edges, Matches]:
+    """Split a sidewalk where it leaves one street for another, often without a junction."""
+    # A short segment may be a kerb that happens to be parallel to the side street.
+    is_long = matches.lengths_m >= SAMPLE_SPACING_M / 2
+    segment_points, paths = matches.segment_points[is_long], matches.paths[is_long]
+    is_corner = (np.diff(paths) == 0) & (np.diff(segment_points) != 0)
+    is_corner &= np.diff(matches.street_names[is_long]) != 0
+    is_split_point = np.zeros(len(edges.node_keys), dtype=np.bool_)
+    is_split_point[segment_points[1:][is_corner]] = True
+    added_counts = is_split_point.cumsum()[matches.segment_points]
+    return edges.split(is_split_point), matches._replace(
+        segment_points=matches.segment_points + added_counts, paths=matches.paths + added_counts
+    )
 
 
 def attach_sidewalks(edges: Edges) -> Edges:
     """Give each unnamed sidewalk its street's name, and flag those beside a main road."""
-    points = Projection(edges.positions[0]).project(edges.positions)
-    paths, streets, lengths_m = match_samples(edges, points)
+    edges, (_, paths, lengths_m, street_names, is_main_road) = split_at_corners(
+        edges, match_samples(edges)
+    )
     starts, segment_edges = edges.list_segments()
-    edge_lengths_m = np.bincount(segment_edges, np.abs(points[starts + 1] - points[starts]))
+    edge_lengths_m = np.bincount(segment_edges, measure_segments(edges.positions)[starts])
     shares = np.where(edges.way_types == WayType.SIDEWALK, MIN_SIDEWALK_SHARE, MIN_PATH_SHARE)
     required_m = np.maximum(edge_lengths_m * shares, np.finfo(np.float64).eps)
 
-    is_main_road = edges.way_types[streets] >= WayType.SECONDARY
     is_beside_main_road = np.bincount(paths, lengths_m * is_main_road, len(edges)) >= required_m
     flags = edges.flags.copy()
     flags[is_beside_main_road] |= WayFlag.BESIDE_MAIN_ROAD.value
 
     name_count = len(edges.names)
-    votes, vote_indices = np.unique(
-        paths * name_count + edges.name_indices[streets], return_inverse=True
-    )
+    votes, vote_indices = np.unique(paths * name_count + street_names, return_inverse=True)
     vote_lengths_m = np.bincount(vote_indices, lengths_m)
     # Sorted by length, the first vote of each path is for the street that it follows longest.
     order = np.argsort(-vote_lengths_m)
