@@ -68,9 +68,13 @@ export function isCovered(index: CoverageIndex, point: LonLat): boolean {
   );
 }
 
+/** The share of `line`, sampled every `spacingM`, that lies outside `index`. */
+export function measureNewShare(index: CoverageIndex, line: LonLat[], spacingM: number): number {
+  const samples = resampleLine(line, spacingM);
+  return samples.filter(sample => !isCovered(index, sample)).length / Math.max(1, samples.length);
+}
+
 /** The length of `line` that lies outside `index`. */
 export function measureNewDistanceM(index: CoverageIndex, line: LonLat[]): number {
-  const samples = resampleLine(line, CELL_SIZE_M);
-  const newCount = samples.filter(sample => !isCovered(index, sample)).length;
-  return newCount === 0 ? 0 : (measureLengthM(line) * newCount) / samples.length;
+  return measureLengthM(line) * measureNewShare(index, line, CELL_SIZE_M);
 }

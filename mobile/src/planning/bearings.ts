@@ -7,6 +7,7 @@ import type { PlanRequest, RecentWalk } from './types';
 export const RECENT_WALK_COUNT = 3;
 
 const RECENT_BEARING_MARGIN_DEG = 45;
+const PREFERRED_BEARING_MARGIN_DEG = 20;
 const SECTOR_COUNT = 72;
 const SECTOR_DEG = 360 / SECTOR_COUNT;
 /** A bearing's weight falls to zero as it comes this close to one that was already tried. */
@@ -22,7 +23,7 @@ const LOOP_SECTORS_BEHIND = 3;
 /** A bearing's weight is divided by e for each such share of its probes that were walked. */
 const COVERAGE_DECAY_SHARE = 0.05;
 
-export type BearingPicker = (side: ReturnSide) => number;
+export type BearingPicker = (side: ReturnSide, preferredDeg?: number) => number;
 
 function measureAngleDeg(firstDeg: number, secondDeg: number): number {
   const differenceDeg = Math.abs(firstDeg - secondDeg) % 360;
@@ -106,11 +107,17 @@ export function createBearingPicker(request: PlanRequest, random: () => number):
     return (Math.min(RETRY_SEPARATION_DEG, ...anglesDeg) / RETRY_SEPARATION_DEG) ** 4;
   };
 
-  return side => {
-    const weights = bearings.map(
+  return (side, preferredDeg) => {
+    const options = narrowBearings(
+      bearings,
+      bearingDeg =>
+        preferredDeg === undefined ||
+        measureAngleDeg(bearingDeg, preferredDeg) <= PREFERRED_BEARING_MARGIN_DEG,
+    );
+    const weights = options.map(
       bearingDeg => getNoveltyWeight(bearingDeg, side) * getSeparationWeight(bearingDeg),
     );
-    const bearingDeg = pickWeighted(bearings, weights, random);
+    const bearingDeg = pickWeighted(options, weights, random);
     triedBearings.push(bearingDeg);
     return bearingDeg;
   };

@@ -3,17 +3,17 @@ import { createLine } from '../../test/walkFixtures';
 import { measureLengthM } from '../lib/geometry';
 import { truncateOutbound } from './legs';
 
-const TARGET_M = 1000;
+const IDEAL_LENGTH_M = 375;
 
 function truncateLine(...points) {
-  return truncateOutbound(createRoute(createLine(...points)), TARGET_M);
+  return truncateOutbound(createRoute(createLine(...points)), IDEAL_LENGTH_M);
 }
 
-it('ends at the turn nearest to 37.5% of the target', () => {
+it('ends at the turn nearest to the ideal length', () => {
   expect(truncateLine([0, 0], [330, 0], [330, 60], [600, 60]).distanceM).toBeCloseTo(390, 0);
 });
 
-it('ends at 37.5% of the target when no turn is near', () => {
+it('ends at the ideal length when no turn is near', () => {
   expect(truncateLine([0, 0], [100, 0], [100, 500]).distanceM).toBeCloseTo(375, 0);
 });
 

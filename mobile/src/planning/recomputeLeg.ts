@@ -1,7 +1,7 @@
 import { createRuler, getLastPoint, measureLengthM } from '../lib/geometry';
 import type { LonLat, Phase, Route } from '../lib/types';
 import { toLeg } from './legs';
-import { createOverlapMeter, passesEndEarly } from './routeMetrics';
+import { measureOverlapPct, passesEndEarly } from './routeMetrics';
 import type { RoutingContext } from './types';
 
 /** Penalty weights, in percentage points of overlap. */
@@ -38,13 +38,12 @@ export async function recomputeLeg(
     signal,
   );
 
-  const measureOverlapPct = createOverlapMeter(walkedGeometry);
   const routes = [response, ...response.alternatives];
   const penalties = routes.map(({ distanceM, geometry }) => {
     const excessPct = 100 * (distanceM / remainingM - 1);
     return (
       Math.max(excessPct * EXCESS_PCT_WEIGHT, -excessPct * SHORTFALL_PCT_WEIGHT) +
-      measureOverlapPct(geometry) +
+      measureOverlapPct(geometry, walkedGeometry) +
       (passesEndEarly(geometry) ? EARLY_ARRIVAL_PENALTY : 0)
     );
   });

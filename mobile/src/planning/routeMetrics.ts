@@ -1,61 +1,46 @@
-import { createRuler, getLastPoint, resampleLine } from '../lib/geometry';
+import { createRuler, getLastPoint, measureLengthM, resampleLine } from '../lib/geometry';
 import type { LonLat } from '../lib/types';
+import { SegmentGrid } from './segmentGrid';
 import { ARRIVAL_RADIUS_M, OVERLAP_RADIUS_M } from './thresholds';
 
-const OVERLAP_SPACING_M = 10;
-const GRID_CELL_M = 60;
-const GRID_COLUMN_COUNT = 2 ** 14;
+const OVERLAP_SAMPLE_COUNT = 250;
+
+/** The width of a large street, from sidewalk to sidewalk. */
+const DOUBLING_RADIUS_M = 35;
+const DOUBLING_SPACING_M = 25;
+/** A sample is not compared with the last few, which are near it on any street. */
+const DOUBLING_GAP_SAMPLES = 4;
+
 /** The arrival radius plus a margin for GPS noise. */
 const END_CLEARANCE_M = ARRIVAL_RADIUS_M + 5;
 /** The final part of a leg, in which it may be within `END_CLEARANCE_M` of its end. */
 const FINAL_APPROACH_M = 60;
 
-/**
- * Returns a function that measures the percentage of a line, resampled at even spacing, that lies
- * within `OVERLAP_RADIUS_M` of `reference`. The segments of `reference` are put in a grid once.
- */
-export function createOverlapMeter(reference: LonLat[]): (line: LonLat[]) => number {
-  const origin = reference[0];
-  const ruler = createRuler(origin);
-  const corner = ruler.offset(origin, GRID_CELL_M, GRID_CELL_M);
-  const cellWidthDeg = corner[0] - origin[0];
-  const cellHeightDeg = corner[1] - origin[1];
-  const toColumn = (lon: number) => Math.floor((lon - origin[0]) / cellWidthDeg);
-  const toRow = (lat: number) => Math.floor((lat - origin[1]) / cellHeightDeg);
-
-  const segmentsByCell = new Map<number, number[]>();
+/** The share of `line`, resampled at even spacing, within `OVERLAP_RADIUS_M` of `reference`. */
+export function measureOverlapPct(line: LonLat[], reference: LonLat[]): number {
+  const grid = new SegmentGrid(reference[0], OVERLAP_RADIUS_M);
   for (let index = 1; index < reference.length; index++) {
-    const [from, to] = [reference[index - 1], reference[index]];
-    const [west, south, east, north] = ruler.bufferBBox(
-      [
-        Math.min(from[0], to[0]),
-        Math.min(from[1], to[1]),
-        Math.max(from[0], to[0]),
-        Math.max(from[1], to[1]),
-      ],
-      OVERLAP_RADIUS_M,
-    );
-    for (let row = toRow(south); row <= toRow(north); row++) {
-      for (let column = toColumn(west); column <= toColumn(east); column++) {
-        const cell = row * GRID_COLUMN_COUNT + column;
-        segmentsByCell.set(cell, [...(segmentsByCell.get(cell) ?? []), index]);
-      }
-    }
+    grid.addSegment(reference[index - 1], reference[index]);
   }
+  const samples = resampleLine(line, measureLengthM(line) / OVERLAP_SAMPLE_COUNT);
+  const nearCount = samples.filter(sample => grid.isNear(sample)).length;
+  return (100 * nearCount) / Math.max(1, samples.length);
+}
 
-  const isNearReference = (point: LonLat) =>
-    segmentsByCell
-      .get(toRow(point[1]) * GRID_COLUMN_COUNT + toColumn(point[0]))
-      ?.some(
-        index =>
-          ruler.pointToSegmentDistance(point, reference[index - 1], reference[index]) <=
-          OVERLAP_RADIUS_M,
-      );
-
-  return line => {
-    const samples = resampleLine(line, OVERLAP_SPACING_M);
-    return (100 * samples.filter(isNearReference).length) / Math.max(1, samples.length);
-  };
+/**
+ * The length of `line` that runs beside an earlier part of itself. Unlike overlap, this includes
+ * the way back along the other side of a street, and within one leg.
+ */
+export function measureDoubledM(line: LonLat[]): number {
+  const grid = new SegmentGrid(line[0], DOUBLING_RADIUS_M);
+  const samples = resampleLine(line, DOUBLING_SPACING_M);
+  let doubledM = 0;
+  for (let index = DOUBLING_GAP_SAMPLES + 1; index < samples.length; index++) {
+    const earlierIndex = index - DOUBLING_GAP_SAMPLES;
+    grid.addSegment(samples[earlierIndex - 1], samples[earlierIndex]);
+    doubledM += grid.isNear(samples[index]) ? DOUBLING_SPACING_M : 0;
+  }
+  return doubledM;
 }
 
 /** Whether a walker on `line` would trigger arrival, at its end or at `pin`, well before its end. */
