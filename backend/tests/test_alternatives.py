@@ -60,6 +60,26 @@ def test_only_street_home_is_walked_back_although_it_is_avoided(server):
     assert route["alternatives"] == []
 
 
+def test_shortest_path_is_among_the_alternatives(server):
+    streets = StreetMap().add_way(HOME, (200, 0), (800, 0), DESTINATION)
+    server.import_map(streets.add_way((200, 0), (200, 300), (800, 300), (800, 0)))
+    routes = list_routes(server.get_route(DESTINATION, HOME, NORTH, OUTBOUND))
+    assert [round(route["distanceM"], -1) for route in routes] == [1600, 1000]
+
+
+def test_direct_path_is_offered_between_two_points_of_one_edge(grid):
+    routes = list_routes(grid.get_route((10, 0), (40, 0), NORTH, OUTBOUND))
+    assert min(route["distanceM"] for route in routes) == pytest.approx(30, abs=1)
+
+
+def test_wide_loop_is_preferred_to_a_cheaper_narrow_detour_of_the_same_length(server):
+    streets = StreetMap().add_way(HOME, DESTINATION)
+    streets.add_way(DESTINATION, (1000, 300), (500, 300), (0, 300), HOME)
+    narrow = [(900, 100), (530, 100), (530, 360), (470, 360), (470, 100), (100, 100)]
+    server.import_map(streets.add_way(DESTINATION, *narrow, HOME, highway="footway"))
+    assert (1000, 300) in list_points(server.get_route(DESTINATION, HOME, NORTH, OUTBOUND))
+
+
 @pytest.mark.parametrize("options", [{}, {"via": NORTH}, {"avoid": OUTBOUND}])
 def test_alternatives_need_both_via_and_avoid(grid, options):
     assert grid.get_route(DESTINATION, HOME, **options)["alternatives"] == []
