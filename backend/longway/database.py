@@ -5,6 +5,7 @@ from pathlib import Path
 from flask import Flask
 from flask_migrate import Migrate
 from sqlalchemy import URL, event, make_url
+from sqlalchemy.exc import ArgumentError
 
 from longway.streets.models import db
 
@@ -15,7 +16,12 @@ POSTGRESQL_OPTIONS = {"connect_timeout": 3, "tcp_user_timeout": 5_000}
 
 
 def parse_database_url(text: str) -> URL:
-    url = make_url(text)
+    try:
+        url = make_url(text)
+    except ArgumentError:
+        raise SystemExit(
+            "DATABASE_URL must be a URL such as postgresql://user@host/name."
+        ) from None
     is_plain_postgresql = url.drivername in ("postgres", "postgresql")
     return url.set(drivername="postgresql+psycopg") if is_plain_postgresql else url
 

@@ -84,6 +84,16 @@ def test_oversized_body_is_refused(town):
     assert describe_error(response) == (413, "body_too_large", None)
 
 
+def test_oversized_chunked_body_is_refused(town):
+    response = town.client.post(
+        "/route",
+        data=b" " * (MAX_BODY_BYTES + 1),
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+    assert describe_error(response) == (413, "body_too_large", None)
+
+
 @pytest.mark.parametrize("field", ["from", "to", "via"])
 def test_point_outside_the_imported_area_is_named(town, field):
     response = town.client.post("/route", json={**BODY, field: [-70, -30]})
@@ -156,3 +166,8 @@ def test_log_holds_only_method_path_status_and_duration(town, caplog):
 @pytest.mark.parametrize("scheme", ["postgres", "postgresql", "postgresql+psycopg"])
 def test_postgresql_url_selects_psycopg(scheme):
     assert parse_database_url(f"{scheme}://walker@db/streets").drivername == "postgresql+psycopg"
+
+
+def test_malformed_database_url_names_the_variable():
+    with pytest.raises(SystemExit, match="DATABASE_URL"):
+        parse_database_url("localhost/streets")

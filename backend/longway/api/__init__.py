@@ -1,3 +1,5 @@
+import os
+
 from flask import Flask
 from flask_compress import Compress
 from flask_smorest import Api
@@ -7,7 +9,7 @@ from longway.api.json_provider import OrjsonProvider
 from longway.api.schemas import ApiErrorSchema
 from longway.api.views import blueprint
 from longway.routing.limits import MAX_BODY_BYTES
-from longway.streets.graph_cache import GraphCache
+from longway.streets.graph_cache import DEFAULT_CACHE_SIZE_MB, GraphCache
 
 
 class LongwayApi(Api):
@@ -25,7 +27,9 @@ def register_api(app: Flask) -> None:
         COMPRESS_BR_LEVEL=1,
     )
     app.json = OrjsonProvider(app)
-    app.extensions["graph_cache"] = GraphCache()
+    app.extensions["graph_cache"] = GraphCache(
+        float(os.environ.get("GRAPH_CACHE_MB") or DEFAULT_CACHE_SIZE_MB)
+    )
     Compress(app)
     LongwayApi(app).register_blueprint(blueprint)
     register_error_handlers(app)

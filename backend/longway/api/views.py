@@ -23,6 +23,9 @@ from longway.streets.graph_cache import GraphCache
 class JsonBodyParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> object:
         """Decode with the app's JSON provider, whatever the Content-Type."""
+        req.get_data()
+        # Werkzeug cuts a chunked body off at the limit, and raises 413 only on the next read.
+        req.stream.read(1)
         return req.get_json(force=True)
 
 

@@ -40,6 +40,17 @@ class TileRange(NamedTuple):
             and self.min_y <= other.min_y <= other.max_y <= self.max_y
         )
 
+    def overlaps(self, other: "TileRange") -> bool:
+        return (
+            self.min_x <= other.max_x
+            and other.min_x <= self.max_x
+            and self.min_y <= other.max_y
+            and other.min_y <= self.max_y
+        )
+
+    def union(self, other: "TileRange") -> "TileRange":
+        return TileRange(*map(min, self[:2], other[:2]), *map(max, self[2:], other[2:]))
+
     def iterate_keys(self) -> Iterator[TileKey]:
         return product(range(self.min_x, self.max_x + 1), range(self.min_y, self.max_y + 1))
 
