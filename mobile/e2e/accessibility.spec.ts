@@ -9,7 +9,13 @@ const MIN_TOUCH_TARGET = 44;
 const CONTROL_SELECTOR = 'textarea, input, [role=button], [role=link], [role=radio], [role=switch]';
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).include('main').setLegacyMode().analyze();
+  // A closed dialog leaves an empty portal over the screen, under which axe measures no contrast.
+  await page.addStyleTag({ content: 'main [class*=pointerEvents]:empty { display: none }' });
+  const { passes, violations } = await new AxeBuilder({ page })
+    .include('main')
+    .setLegacyMode()
+    .analyze();
+  expect(passes.map(({ id }) => id)).toContain('color-contrast');
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`));

@@ -104,13 +104,24 @@ export class PreviewPage {
     }
   }
 
+  /** Timers keep running, but timed states such as the arrival countdown hold. */
+  async runWithStoppedDate(action: () => Promise<void>): Promise<void> {
+    const nowMs = await this.page.evaluate(() => Date.now());
+    await this.page.clock.setFixedTime(nowMs);
+    await action();
+    await this.page.clock.setSystemTime(nowMs);
+  }
+
   /** Maps are hidden meanwhile, because drawing every position in software takes minutes. */
   private async walkDuring(advanceTime: () => Promise<void>): Promise<void> {
     const style = await this.page.addStyleTag({ content: '.map { display: none }' });
     await this.setState({ isWalking: true });
     await advanceTime();
     await this.setState({ isWalking: false });
-    await style.evaluate((element: Element) => element.remove());
+    await this.runWithStoppedDate(async () => {
+      await style.evaluate((element: Element) => element.remove());
+      await this.waitForRendering();
+    });
   }
 
   walkFor(durationS: number): Promise<void> {

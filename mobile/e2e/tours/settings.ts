@@ -6,6 +6,8 @@ async function holdUntilDisabled(preview: PreviewPage, buttonName: string): Prom
   await preview.getButton(buttonName).hover();
   await preview.page.mouse.down();
   await expect(preview.getButton(buttonName)).toBeDisabled();
+  // Chromium sends no mouseup to a disabled button, so release outside it.
+  await preview.page.mouse.move(0, 0);
   await preview.page.mouse.up();
 }
 

@@ -16,21 +16,20 @@ export function runTour(
   inspect: (stateName: string, colorScheme: ColorScheme) => Promise<void>,
 ): Promise<void> {
   const { page } = preview;
+  const schemeOrder = [...colorSchemes];
   return tour(preview, async (stateName, expectedText) => {
     if (expectedText) {
       await preview.expectText(expectedText);
     }
     await page.mouse.move(0, 0);
     await preview.waitForAnimations();
-    // A stopped `Date.now()` holds timed states, such as the arrival countdown.
-    const nowMs = await page.evaluate(() => Date.now());
-    await page.clock.setFixedTime(nowMs);
-    // Reversing in place starts with the scheme that is already drawn.
-    for (const colorScheme of colorSchemes.reverse()) {
-      await page.emulateMedia({ colorScheme });
-      await preview.waitForRendering();
-      await inspect(stateName, colorScheme);
-    }
-    await page.clock.setSystemTime(nowMs);
+    await preview.runWithStoppedDate(async () => {
+      // Reversing in place starts with the scheme that is already drawn.
+      for (const colorScheme of schemeOrder.reverse()) {
+        await page.emulateMedia({ colorScheme });
+        await preview.waitForRendering();
+        await inspect(stateName, colorScheme);
+      }
+    });
   });
 }
