@@ -1,6 +1,6 @@
 import { getStepProgressM, type LegProfile } from './legProfile';
 
-/** A step stays current until the progress is this far past it. */
+/** A step stays current until the progress is this far past it, or a quarter of its length. */
 const TURN_PASSED_M = 5;
 const DEPART_PASSED_M = 15;
 /** It is also announced and shown this long first, unless it is stale. */
@@ -34,8 +34,9 @@ export function createDirections(stepIndex: number, nowMs: number): Directions {
 }
 
 function getPassedProgressM(profile: LegProfile, stepIndex: number): number {
-  const isDepart = profile.leg.steps[stepIndex].maneuver === 'depart';
-  return getStepProgressM(profile, stepIndex) + (isDepart ? DEPART_PASSED_M : TURN_PASSED_M);
+  const { maneuver, distanceM } = profile.leg.steps[stepIndex];
+  const passedM = Math.min(maneuver === 'depart' ? DEPART_PASSED_M : TURN_PASSED_M, distanceM / 4);
+  return getStepProgressM(profile, stepIndex) + passedM;
 }
 
 function isStale(

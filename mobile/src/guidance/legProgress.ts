@@ -4,8 +4,8 @@ import { searchLeg } from './legSearch';
 import type { Position } from './positionFilter';
 import { MAX_WALKING_SPEED_MPS, OFF_ROUTE_DISTANCE_M } from './thresholds';
 
-/** An offset within this multiple of the accuracy radius does not show a deviation. */
-const OFF_ROUTE_ACCURACY_FACTOR = 2.5;
+/** An offset within this multiple of the accuracy radius may be GPS error. */
+const MAX_ERROR_ACCURACY_FACTOR = 2.5;
 const MIN_SNAP_DISTANCE_M = 20;
 const SNAP_ACCURACY_FACTOR = 2;
 
@@ -13,8 +13,8 @@ const SNAP_ACCURACY_FACTOR = 2;
 const FREE_ADVANCE_M = 10;
 const ADVANCE_PENALTY_RATE = 0.4;
 const REVERSAL_PENALTY_RATE = 1;
-/** Any part of the leg that is this much nearer wins, however far along the leg it lies. */
-const MAX_PENALTY_M = 30;
+/** Any part of the leg wins if it is nearer by this distance and by more than GPS error. */
+const MIN_PENALTY_CAP_M = 30;
 
 export interface LegProgress {
   /** Holds its last value while the walker is off route. */
@@ -53,7 +53,9 @@ export function updateLegProgress(
   { point, accuracyM, timeMs }: Position,
 ): LegProgress {
   const { progressM, minProgressM } = progress;
-  const maxOffsetM = Math.max(OFF_ROUTE_DISTANCE_M, OFF_ROUTE_ACCURACY_FACTOR * accuracyM);
+  const maxErrorM = MAX_ERROR_ACCURACY_FACTOR * accuracyM;
+  const maxOffsetM = Math.max(OFF_ROUTE_DISTANCE_M, maxErrorM);
+  const penaltyCapM = Math.max(MIN_PENALTY_CAP_M, maxErrorM);
   const maxAdvanceM = getMaxAdvanceM(timeMs - progress.matchedAtMs);
 
   function getPenaltyM(candidateProgressM: number): number {
@@ -62,11 +64,11 @@ export function updateLegProgress(
       advanceM < 0
         ? REVERSAL_PENALTY_RATE * -advanceM
         : ADVANCE_PENALTY_RATE * Math.max(0, advanceM - maxAdvanceM);
-    return Math.min(MAX_PENALTY_M, penaltyM);
+    return Math.min(penaltyCapM, penaltyM);
   }
 
   const search = { position: point, minProgressM };
-  const maxCostM = maxOffsetM + MAX_PENALTY_M;
+  const maxCostM = maxOffsetM + penaltyCapM;
   const match = searchLeg(profile, { ...search, progressM, maxCostM, getPenaltyM });
   if (match.offsetM <= maxOffsetM) {
     return {
