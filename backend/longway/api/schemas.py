@@ -5,13 +5,13 @@ from marshmallow import Schema, ValidationError, fields, post_load
 
 from longway.routing.errors import ErrorCode
 from longway.routing.limits import MAX_AVOID_POINT_COUNT, MAX_DISTANCE_M
-from longway.routing.types import Floats, Maneuver, RouteRequest
+from longway.routing.types import Floats, Maneuver, Position, RouteRequest
 
 POSITION_SCHEMA = {"type": "array", "items": {"type": "number"}, "minItems": 2, "maxItems": 2}
 NUMBER_TYPES = (int, float)
 
 
-def validate_position(value: object) -> None:
+def parse_position(value: object) -> Position:
     """One plain function, because a nested field per number costs more than the route."""
     if not (
         isinstance(value, list)
@@ -22,31 +22,29 @@ def validate_position(value: object) -> None:
         raise ValidationError("A position must be two numbers, [longitude, latitude].")
     if not (-180 <= value[0] <= 180 and -90 <= value[1] <= 90):
         raise ValidationError("Longitude must be from -180 to 180 and latitude from -90 to 90.")
+    return value[0], value[1]
 
 
-class Position(fields.Field[Floats]):
+class PositionField(fields.Field[Position]):
     def __init__(self, description: str, **kwargs: Any) -> None:
         super().__init__(metadata={**POSITION_SCHEMA, "description": description}, **kwargs)
 
-    def _deserialize(self, value: object, *args: object, **kwargs: object) -> Floats:
-        validate_position(value)
-        return np.array(value, dtype=np.float64)
+    def _deserialize(self, value: object, *args: object, **kwargs: object) -> Position:
+        return parse_position(value)
 
 
-class Line(fields.Field[Floats]):
+class LineField(fields.Field[Floats]):
     def _deserialize(self, value: object, *args: object, **kwargs: object) -> Floats:
         if not isinstance(value, list) or len(value) > MAX_AVOID_POINT_COUNT:
             raise ValidationError(f"Must be a list of at most {MAX_AVOID_POINT_COUNT} positions.")
-        for position in value:
-            validate_position(position)
-        return np.array(value, dtype=np.float64)
+        return np.array([parse_position(position) for position in value], dtype=np.float64)
 
 
 class RouteRequestSchema(Schema):
-    start = Position("Start, as [longitude, latitude].", data_key="from", required=True)
-    end = Position("End, as [longitude, latitude].", data_key="to", required=True)
-    via = Position("A point to pass. With `avoid` it only pulls the route to its side.")
-    avoid = Line(
+    start = PositionField("Start, as [longitude, latitude].", data_key="from", required=True)
+    end = PositionField("End, as [longitude, latitude].", data_key="to", required=True)
+    via = PositionField("A point to pass. With `avoid` it only pulls the route to its side.")
+    avoid = LineField(
         metadata={
             "type": "array",
             "items": POSITION_SCHEMA,
@@ -59,8 +57,8 @@ class RouteRequestSchema(Schema):
     )
 
     @post_load
-    def create_request(self, data: dict[str, Floats], **kwargs: object) -> RouteRequest:
-        return RouteRequest(**{name: value for name, value in data.items() if value.size > 0})
+    def create_request(self, data: dict[str, Any], **kwargs: object) -> RouteRequest:
+        return RouteRequest(**{name: value for name, value in data.items() if len(value) > 0})
 
 
 class RouteStepSchema(Schema):
@@ -81,7 +79,7 @@ class RouteStepSchema(Schema):
 
 
 class RouteSchema(Schema):
-    geometry = Line(required=True, metadata={"type": "array", "items": POSITION_SCHEMA})
+    geometry = LineField(required=True, metadata={"type": "array", "items": POSITION_SCHEMA})
     distance_m = fields.Float(data_key="distanceM", required=True)
     duration_s = fields.Integer(
         data_key="durationS", required=True, metadata={"description": "At 5 km/h."}

@@ -1,9 +1,10 @@
+from collections.abc import Iterable
 from math import cos, pi, radians
 from typing import NamedTuple
 
 import numpy as np
 
-from longway.routing.types import Bools, Floats, Ints, Points
+from longway.routing.types import Bools, Floats, Ints, Points, Position
 
 EARTH_RADIUS_M = 6_371_008.8
 METRES_PER_DEGREE = EARTH_RADIUS_M * pi / 180
@@ -18,8 +19,8 @@ class Bounds(NamedTuple):
     north: float
 
     @classmethod
-    def from_positions(cls, positions: Floats) -> "Bounds":
-        longitudes, latitudes = positions.T.tolist()
+    def from_positions(cls, positions: Iterable[Position]) -> "Bounds":
+        longitudes, latitudes = zip(*positions, strict=True)
         return cls(min(longitudes), min(latitudes), max(longitudes), max(latitudes))
 
     def pad(self, margin_m: float) -> "Bounds":
@@ -32,17 +33,22 @@ class Bounds(NamedTuple):
             self.north + latitude_margin,
         )
 
-    def contains(self, position: Floats) -> bool:
-        longitude, latitude = position.tolist()
-        return bool(self.west <= longitude <= self.east and self.south <= latitude <= self.north)
+    def contains(self, position: Position) -> bool:
+        return self.west <= position[0] <= self.east and self.south <= position[1] <= self.north
 
 
 class Projection:
     """Equirectangular projection about an origin, accurate to 0.3% within 10 km of it."""
 
-    def __init__(self, origin: Floats) -> None:
-        self._origin = origin
-        self._scale = METRES_PER_DEGREE * np.array([cos(radians(origin[1])), 1.0])
+    def __init__(self, origin: Position | Floats) -> None:
+        self._origin = (float(origin[0]), float(origin[1]))
+        self._scale = (METRES_PER_DEGREE * cos(radians(origin[1])), METRES_PER_DEGREE)
+
+    def project_position(self, position: Position) -> complex:
+        (longitude, latitude), (east_scale, north_scale) = self._origin, self._scale
+        return complex(
+            (position[0] - longitude) * east_scale, (position[1] - latitude) * north_scale
+        )
 
     def project(self, positions: Floats) -> Points:
         metres: Floats = (positions - self._origin) * self._scale

@@ -58,10 +58,6 @@ class StreetGraph:
     topology: Topology
     samples: SampleIndex
 
-    @property
-    def vertex_points(self) -> Points:
-        return self.topology.vertex_points
-
 
 def measure_headings(edges: Edges, points: Points, distances_m: Floats) -> Floats:
     """Return each arc's initial direction, in degrees anticlockwise from east."""

@@ -71,8 +71,10 @@ class SearchArea:
 
     def grow_tree(self, root: int) -> tuple[Floats, Ints]:
         """Return each vertex's weight from `root` and its predecessor, negative if it has none."""
-        weights, predecessors = dijkstra(self.matrix, indices=[root], return_predecessors=True)
-        return weights[0], predecessors[0]
+        weights, predecessors, _ = dijkstra(
+            self.matrix, indices=[root], return_predecessors=True, min_only=True
+        )
+        return weights, predecessors
 
     def convert_path(self, vertices: list[int]) -> Ints:
         """Convert the vertices between the start and the end, both excluded, to a path."""

@@ -5,9 +5,7 @@ from typing import NamedTuple
 import numpy as np
 
 from longway.routing.edges import WayFlag, WayType
-from longway.routing.geometry import to_columns
 from longway.routing.graph import SAMPLE_SPACING_M, StreetGraph
-from longway.routing.types import Points
 
 CANDIDATE_COUNT = 48
 # A point near a bridge or a tunnel is more likely to be on the surface street beside it.
@@ -33,10 +31,12 @@ class Snap(NamedTuple):
     distance_m: float
 
 
-def snap_points(graph: StreetGraph, points: Points) -> list[Snap]:
-    nearest = graph.samples.tree.query(to_columns(points), k=CANDIDATE_COUNT)
+def snap_points(graph: StreetGraph, points: list[complex]) -> list[Snap]:
+    nearest = graph.samples.tree.query(
+        [(point.real, point.imag) for point in points], k=CANDIDATE_COUNT
+    )
     distances_m, samples = map(np.asarray, nearest)
-    rows = zip(points.tolist(), samples.tolist(), distances_m.tolist(), strict=True)
+    rows = zip(points, samples.tolist(), distances_m.tolist(), strict=True)
     return [snap_to_samples(graph, *row) for row in rows]
 
 

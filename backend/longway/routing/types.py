@@ -1,5 +1,4 @@
-from dataclasses import dataclass
-from typing import Literal, TypedDict
+from typing import Literal, NamedTuple, TypedDict
 
 import numpy as np
 from numpy.typing import NDArray
@@ -9,6 +8,8 @@ Floats = NDArray[np.floating]
 Ints = NDArray[np.integer]
 # Planar metres as complex numbers: east is the real part and north the imaginary part.
 Points = NDArray[np.complexfloating]
+# Longitude and latitude. A single one is a tuple, because NumPy is slow on two numbers.
+Position = tuple[float, float]
 
 Maneuver = Literal[
     "depart",
@@ -27,13 +28,11 @@ Maneuver = Literal[
 ]
 
 
-@dataclass(frozen=True)
-class RouteRequest:
-    """Positions are [longitude, latitude] arrays, and `avoid` has one position per row."""
-
-    start: Floats
-    end: Floats
-    via: Floats | None = None
+class RouteRequest(NamedTuple):
+    start: Position
+    end: Position
+    via: Position | None = None
+    # One position per row.
     avoid: Floats | None = None
 
 

@@ -10,7 +10,7 @@ from cachetools import LRUCache
 from longway.routing.errors import ErrorCode, RoutingError
 from longway.routing.geometry import Bounds
 from longway.routing.graph import StreetGraph, build_graph
-from longway.routing.types import Floats
+from longway.routing.types import Position
 from longway.streets.repository import list_regions, list_tile_sizes, load_edges
 from longway.streets.tiles import TileRange
 
@@ -68,7 +68,7 @@ class GraphCache:
         if not regions:
             raise RoutingError(ErrorCode.SERVICE_UNAVAILABLE, "No streets have been imported.")
 
-    def is_covered(self, position: Floats, margin_m: float) -> bool:
+    def is_covered(self, position: Position, margin_m: float) -> bool:
         is_fresh = monotonic() - self._refreshed_at < REGION_REFRESH_INTERVAL_S
         if is_fresh and self._is_in_known_region(position, margin_m):
             return True
@@ -102,5 +102,5 @@ class GraphCache:
         while self._graphs and self._graphs.currsize + point_count > self._graphs.maxsize:
             self._graphs.popitem()
 
-    def _is_in_known_region(self, position: Floats, margin_m: float) -> bool:
+    def _is_in_known_region(self, position: Position, margin_m: float) -> bool:
         return any(region.bounds.pad(margin_m).contains(position) for region in self._regions)

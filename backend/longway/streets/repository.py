@@ -1,7 +1,6 @@
 from collections.abc import Iterable, Sequence
 from datetime import UTC, datetime
 
-import numpy as np
 from sqlalchemy import ColumnElement, delete, func, insert, select
 
 from longway.routing.edges import Edges, concatenate_edges, merge_regions
@@ -34,9 +33,9 @@ def replace_region(name: str, tiles: Iterable[tuple[TileKey, Edges]]) -> Region:
     for (x, y), edges in tiles:
         row = {"x": x, "y": y, "names": edges.names, "edges": encode_edges(edges)}
         db.session.execute(insert(Tile).values(region_id=region.id, **row))
-        corners += [edges.positions.min(axis=0), edges.positions.max(axis=0)]
+        corners += [edges.positions.min(axis=0).tolist(), edges.positions.max(axis=0).tolist()]
         edge_count += len(edges)
-    region.west, region.south, region.east, region.north = Bounds.from_positions(np.array(corners))
+    region.west, region.south, region.east, region.north = Bounds.from_positions(corners)
     region.edge_count = edge_count
     return region
 
