@@ -59,6 +59,15 @@ def test_file_saved_by_an_editor_with_negative_ids_imports(server, tmp_path):
     assert get_departure(server) == "Head east on Mill Lane"
 
 
+@pytest.mark.parametrize(("tags", "expected_m"), [({}, 110), ({"bridge": "yes"}, 510)], ids=str)
+def test_crossing_drawn_without_a_node_joins_a_street_on_its_level(server, tags, expected_m):
+    town = StreetMap().add_way((100, 200), (500, 200), **tags)
+    town.add_way((500, 200), (500, 210), (200, 210), (100, 210), highway="footway")
+    town.add_way((200, 210), (200, 190), highway="footway", footway="crossing")
+    server.import_map(town)
+    assert server.get_route((300, 200), (200, 210))["distanceM"] == pytest.approx(expected_m, abs=1)
+
+
 def test_route_crosses_many_tile_borders(server):
     server.import_map(StreetMap().add_way(*((step, step) for step in range(-4000, 4001, 250))))
     route = server.get_route((-4000, -4000), (4000, 4000))

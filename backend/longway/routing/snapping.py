@@ -5,6 +5,7 @@ from typing import NamedTuple
 import numpy as np
 
 from longway.routing.edges import WayFlag, WayType
+from longway.routing.geometry import to_columns
 from longway.routing.graph import SAMPLE_SPACING_M, StreetGraph
 
 CANDIDATE_COUNT = 48
@@ -32,9 +33,7 @@ class Snap(NamedTuple):
 
 
 def snap_points(graph: StreetGraph, points: list[complex]) -> list[Snap]:
-    nearest = graph.samples.tree.query(
-        [(point.real, point.imag) for point in points], k=CANDIDATE_COUNT
-    )
+    nearest = graph.samples.tree.query(to_columns(np.array(points)), k=CANDIDATE_COUNT)
     distances_m, samples = map(np.asarray, nearest)
     rows = zip(points, samples.tolist(), distances_m.tolist(), strict=True)
     return [snap_to_samples(graph, *row) for row in rows]

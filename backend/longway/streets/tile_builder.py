@@ -7,9 +7,10 @@ import shapely
 
 from longway.routing.edges import Edges, WayFlag, WayType
 from longway.routing.types import Ints
+from longway.streets.crossings import connect_crossings
 from longway.streets.osm_reader import GreenArea
 from longway.streets.sidewalks import attach_sidewalks
-from longway.streets.tiles import TILE_SIZE_MICRODEGREES, TileKey
+from longway.streets.tiles import TILE_SIZE_MICRODEGREES, TileKey, is_in_tile
 
 
 def split_at_junctions(ways: Edges) -> Edges:
@@ -40,8 +41,8 @@ def flag_edges(edges: Edges, restricted_keys: Ints, areas: list[GreenArea]) -> E
 
 
 def build_tile(key: TileKey, ways: Edges, restricted_keys: Ints, areas: list[GreenArea]) -> Edges:
-    edges = attach_sidewalks(split_at_junctions(ways))
-    start_tiles = edges.microdegrees[edges.first_points] // TILE_SIZE_MICRODEGREES
-    is_kept = (start_tiles == key).all(axis=1) & (edges.flags & WayFlag.CLOSED == 0)
+    edges = attach_sidewalks(split_at_junctions(connect_crossings(ways, key)))
+    is_kept = is_in_tile(edges.microdegrees[edges.first_points], key)
+    is_kept &= edges.flags & WayFlag.CLOSED == 0
     own_edges = edges.select(np.flatnonzero(is_kept))
     return flag_edges(own_edges, restricted_keys, areas)

@@ -10,6 +10,7 @@ import numpy as np
 
 from longway.routing.edges import Edges
 from longway.routing.geometry import MICRODEGREES_PER_DEGREE, Bounds
+from longway.routing.types import Bools, Ints
 
 TILE_SIZE_MICRODEGREES = 20_000
 TILE_SIZE_DEG = TILE_SIZE_MICRODEGREES / MICRODEGREES_PER_DEGREE
@@ -58,6 +59,10 @@ class TileRange(NamedTuple):
 def get_tile_bounds(key: TileKey) -> Bounds:
     west, south = key[0] * TILE_SIZE_DEG, key[1] * TILE_SIZE_DEG
     return Bounds(west, south, west + TILE_SIZE_DEG, south + TILE_SIZE_DEG)
+
+
+def is_in_tile(microdegrees: Ints, key: TileKey) -> Bools:
+    return np.asarray((microdegrees // TILE_SIZE_MICRODEGREES == key).all(axis=1))
 
 
 def encode_edges(edges: Edges) -> bytes:
