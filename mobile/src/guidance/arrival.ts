@@ -1,7 +1,7 @@
 import { getDestination, getHomePoint, measureDistanceM } from '../lib/geometry';
 import { ARRIVAL_RADIUS_M } from '../planning/thresholds';
 import { getFollowedProfile, type GuidanceState } from './guidanceState';
-import { createLegProgress, getMaxAdvanceM, updateLegProgress } from './legProgress';
+import { createLegProgress, getMaxAdvanceM, getMaxErrorM, updateLegProgress } from './legProgress';
 
 /** With more of the leg left than this, the walker is on a part that only passes near the end. */
 const FINAL_APPROACH_M = 60;
@@ -17,6 +17,15 @@ export function isAtLegEnd(state: GuidanceState): boolean {
     lengthM - state.progress.progressM > FINAL_APPROACH_M &&
     state.progress.offsetM <= 2 * accuracyM;
   return distanceM + (isPassingBy ? accuracyM : 0) <= ARRIVAL_RADIUS_M;
+}
+
+/** Whether the walker may still be where they arrived, short of the start of the return leg. */
+export function isLingeringAtDestination(state: GuidanceState): boolean {
+  const { point, accuracyM } = state.filter.estimate;
+  return (
+    state.legIndex === 1 &&
+    measureDistanceM(point, state.profiles[0].end) <= ARRIVAL_RADIUS_M + getMaxErrorM(accuracyM)
+  );
 }
 
 /**

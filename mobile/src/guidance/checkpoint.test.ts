@@ -20,7 +20,7 @@ const VERSION_1_CHECKPOINT = {
     hasJoined: true,
     matchedAtMs: 150_000,
   },
-  directions: { stepIndex: 1, shownAtMs: 12_000, unannouncedIndex: 1 },
+  directions: { stepIndex: 1, shownAtMs: 12_000, announcedIndices: [0] },
   odometer: {
     distanceM: 200,
     anchor: { point: toPoint([200, 0]), progressM: 200, timeMs: 150_000 },

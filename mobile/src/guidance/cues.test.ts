@@ -57,6 +57,14 @@ describe('cues', () => {
     expect(guidance.cues).toEqual([DEPART_CUE]);
   });
 
+  it('announce a turn that a wrong position had leapt over, once the walker nears it', () => {
+    const guidance = startGuidance({ outbound: '0,0 300,0 300,200 600,200' });
+    guidance.walk('0,0 200,0');
+    guidance.stand([300, 190], 5);
+    guidance.walk('200,0 290,0');
+    expect(guidance.cues.at(-1)?.text).toBe('In 30 metres, turn left onto Street 1.');
+  });
+
   it('report one deviation once, however long it lasts', () => {
     const guidance = startGuidance();
     guidance.dispatch({ type: 'connectivity', isOnline: false });

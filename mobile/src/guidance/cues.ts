@@ -17,12 +17,9 @@ function lowercaseInitial(text: string): string {
 
 /** The indices of the followed leg's steps that the move from `previous` to `state` announces. */
 export function listAnnouncedSteps(previous: GuidanceState, state: GuidanceState): number[] {
-  const { stepIndex, unannouncedIndex } = state.directions;
   const isSameLeg = getFollowedProfile(previous) === getFollowedProfile(state);
-  if (isSameLeg && unannouncedIndex === previous.directions.unannouncedIndex) {
-    return [];
-  }
-  return Array.from({ length: unannouncedIndex - stepIndex }, (_, offset) => stepIndex + offset);
+  const previousCount = isSameLeg ? previous.directions.announcedIndices.length : 0;
+  return state.directions.announcedIndices.slice(previousCount);
 }
 
 function createStepCue(state: GuidanceState, stepIndices: number[], units: Units): Cue {

@@ -67,6 +67,13 @@ describe('off route', () => {
     expect(guidance.getView().routeStatus).toBe('on-route');
   });
 
+  it('allows for the arrival radius at the start of the return leg', () => {
+    const guidance = startGuidance();
+    guidance.jumpTo([300, 276], 15);
+    guidance.stand([300, 250], 60, 15);
+    expect(guidance.getView()).toMatchObject({ status: 'returning', routeStatus: 'on-route' });
+  });
+
   it('keeps the old line and reports it while offline', () => {
     const guidance = startOffRoute();
     const { legs } = guidance.getView();

@@ -19,8 +19,8 @@ export interface Directions {
   stepIndex: number;
   /** When the step was put in the banner or, if later, announced. */
   shownAtMs: number;
-  /** The first step that has not been announced. It never decreases, so no cue repeats. */
-  unannouncedIndex: number;
+  /** In order of announcement. It only grows, so no cue repeats. */
+  announcedIndices: number[];
 }
 
 interface DirectionsInput {
@@ -30,7 +30,7 @@ interface DirectionsInput {
 }
 
 export function createDirections(stepIndex: number, nowMs: number): Directions {
-  return { stepIndex, shownAtMs: nowMs, unannouncedIndex: stepIndex };
+  return { stepIndex, shownAtMs: nowMs, announcedIndices: [] };
 }
 
 function getPassedProgressM(profile: LegProfile, stepIndex: number): number {
@@ -40,13 +40,13 @@ function getPassedProgressM(profile: LegProfile, stepIndex: number): number {
 }
 
 function isStale(
-  { unannouncedIndex }: Directions,
+  { announcedIndices }: Directions,
   profile: LegProfile,
   stepIndex: number,
   { progressM, accuracyM }: DirectionsInput,
 ): boolean {
   const isExpected =
-    stepIndex < unannouncedIndex || profile.leg.steps[stepIndex].maneuver === 'depart';
+    announcedIndices.includes(stepIndex) || profile.leg.steps[stepIndex].maneuver === 'depart';
   const staleM = isExpected ? EXPECTED_STEP_STALE_M : STALE_M;
   return (
     progressM > getStepProgressM(profile, stepIndex) + staleM + ERROR_ACCURACY_FACTOR * accuracyM
@@ -69,7 +69,7 @@ function findStepIndex(
   }
   const canAdvance =
     stepIndex === directions.stepIndex &&
-    stepIndex < directions.unannouncedIndex &&
+    directions.announcedIndices.includes(stepIndex) &&
     nowMs - directions.shownAtMs >= MIN_DISPLAY_MS;
   return canAdvance && progressM > getPassedProgressM(profile, stepIndex)
     ? stepIndex + 1
@@ -77,29 +77,24 @@ function findStepIndex(
 }
 
 /** Steps that follow too closely for an announcement of their own join the current step's. */
-function findUnannouncedIndex(
-  { stepIndex, unannouncedIndex }: Directions,
+function listDueSteps(
+  { stepIndex, announcedIndices }: Directions,
   profile: LegProfile,
   { progressM, accuracyM }: DirectionsInput,
-): number {
+): number[] {
   const arriveIndex = profile.leg.steps.length - 1;
-  const leadM = ANNOUNCEMENT_LEAD_M + ERROR_ACCURACY_FACTOR * accuracyM;
-  const isDue =
-    stepIndex >= unannouncedIndex &&
-    stepIndex < arriveIndex &&
-    getStepProgressM(profile, stepIndex) - progressM <= leadM;
-  if (!isDue) {
-    return unannouncedIndex;
-  }
   const endIndex = Math.min(arriveIndex, stepIndex + MAX_STEPS_PER_ANNOUNCEMENT);
-  let index = stepIndex + 1;
-  while (
-    index < endIndex &&
-    getStepProgressM(profile, index) - getPassedProgressM(profile, index - 1) <= leadM
-  ) {
-    index++;
+  const leadM = ANNOUNCEMENT_LEAD_M + ERROR_ACCURACY_FACTOR * accuracyM;
+  const dueIndices = [];
+  let fromM = progressM;
+  for (let index = stepIndex; index < endIndex; index++) {
+    if (getStepProgressM(profile, index) - fromM > leadM || announcedIndices.includes(index)) {
+      break;
+    }
+    dueIndices.push(index);
+    fromM = getPassedProgressM(profile, index);
   }
-  return index;
+  return dueIndices;
 }
 
 export function updateDirections(
@@ -108,8 +103,10 @@ export function updateDirections(
   input: DirectionsInput,
 ): Directions {
   const stepIndex = findStepIndex(directions, profile, input);
-  const unannouncedIndex = findUnannouncedIndex({ ...directions, stepIndex }, profile, input);
-  return stepIndex === directions.stepIndex && unannouncedIndex === directions.unannouncedIndex
-    ? directions
-    : { stepIndex, unannouncedIndex, shownAtMs: input.nowMs };
+  const dueIndices = listDueSteps({ ...directions, stepIndex }, profile, input);
+  if (stepIndex === directions.stepIndex && dueIndices.length === 0) {
+    return directions;
+  }
+  const announcedIndices = [...directions.announcedIndices, ...dueIndices];
+  return { stepIndex, announcedIndices, shownAtMs: input.nowMs };
 }

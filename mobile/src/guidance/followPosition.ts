@@ -1,9 +1,14 @@
 import { measureDistanceM } from '../lib/geometry';
-import { hasPassedDestination, isAtLegEnd } from './arrival';
+import { hasPassedDestination, isAtLegEnd, isLingeringAtDestination } from './arrival';
 import { updateDeviation } from './deviation';
 import { createDirections } from './directions';
 import { getFollowedProfile, isNavigating, type GuidanceState } from './guidanceState';
-import { createLegProgress, getSnappedPoint, updateLegProgress } from './legProgress';
+import {
+  createLegProgress,
+  getMaxAdvanceM,
+  getSnappedPoint,
+  updateLegProgress,
+} from './legProgress';
 import { flushOdometer, updateOdometer, type OdometerSample } from './odometer';
 import { isReliable } from './positionFilter';
 import { verifyInterval } from './walkClock';
@@ -20,12 +25,23 @@ function matchLeg(state: GuidanceState): GuidanceState {
   const { estimate } = state.filter;
   const profile = getFollowedProfile(state);
   const progress = updateLegProgress(state.progress, profile, estimate);
+  const isOnRoute = progress.isOnRoute || isLingeringAtDestination(state);
   return {
     ...state,
     progress,
     displayPoint: getSnappedPoint(progress, profile, estimate),
-    deviation: updateDeviation(state.deviation, progress.isOnRoute, estimate),
+    deviation: updateDeviation(state.deviation, isOnRoute, estimate),
   };
+}
+
+/** Counts from the start of the leg if the walker can have walked from there to the first fix. */
+function anchorAtLegStart(state: GuidanceState, startedAtMs: number): GuidanceState {
+  const { isOnRoute, progressM } = state.progress;
+  if (!isOnRoute || progressM > getMaxAdvanceM(state.clock.nowMs - startedAtMs)) {
+    return state;
+  }
+  const anchor = { point: state.profiles[0].leg.geometry[0], progressM: 0, timeMs: startedAtMs };
+  return { ...state, odometer: { distanceM: 0, anchor } };
 }
 
 function recordMovement(state: GuidanceState): GuidanceState {
@@ -76,7 +92,10 @@ export function followPosition(previous: GuidanceState, lastSeenAtMs: number): G
   if (previous.isPaused) {
     return { ...previous, displayPoint: estimate.point };
   }
-  const state = matchLeg(previous);
+  const isFirstFix =
+    !previous.displayPoint && previous.legIndex === 0 && previous.odometer.distanceM === 0;
+  const matched = matchLeg(previous);
+  const state = isFirstFix ? anchorAtLegStart(matched, lastSeenAtMs) : matched;
   if (!isReliable(estimate)) {
     return state;
   }

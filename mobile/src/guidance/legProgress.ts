@@ -47,13 +47,17 @@ export function getMaxAdvanceM(elapsedMs: number): number {
   return FREE_ADVANCE_M + (MAX_WALKING_SPEED_MPS * Math.max(0, elapsedMs)) / 1000;
 }
 
+export function getMaxErrorM(accuracyM: number): number {
+  return MAX_ERROR_ACCURACY_FACTOR * accuracyM;
+}
+
 export function updateLegProgress(
   progress: LegProgress,
   profile: LegProfile,
   { point, accuracyM, timeMs }: Position,
 ): LegProgress {
   const { progressM, minProgressM } = progress;
-  const maxErrorM = MAX_ERROR_ACCURACY_FACTOR * accuracyM;
+  const maxErrorM = getMaxErrorM(accuracyM);
   const maxOffsetM = Math.max(OFF_ROUTE_DISTANCE_M, maxErrorM);
   const penaltyCapM = Math.max(MIN_PENALTY_CAP_M, maxErrorM);
   const maxAdvanceM = getMaxAdvanceM(timeMs - progress.matchedAtMs);

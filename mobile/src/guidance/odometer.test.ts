@@ -43,6 +43,13 @@ describe('the distance walked', () => {
     expectWithin(guidance.state.odometer.distanceM, 450, 3);
   });
 
+  it('includes the route covered before the first fix', () => {
+    const guidance = startGuidance();
+    guidance.wait(60);
+    guidance.stand([80, 0], 3);
+    expectWithin(guidance.state.odometer.distanceM, 80, 1);
+  });
+
   it('includes walking back along the route', () => {
     const guidance = startGuidance({ outbound: STRAIGHT });
     guidance.walk('0,0 500,0 0,0');
