@@ -1,5 +1,5 @@
-import type { Phase, Route } from '../lib/types';
-import { passesEndEarly } from './routeMetrics';
+import type { LonLat, Phase, Route } from '../lib/types';
+import { findEarlyArrivalM, passesEndEarly } from './routeMetrics';
 import { listVertexOffsetsM, sliceRouteTo } from './routeSlices';
 import { ARRIVAL_RADIUS_M } from './thresholds';
 
@@ -8,7 +8,7 @@ const ARRIVAL_INSTRUCTIONS: Record<Phase, string> = {
   2: 'Arrive home',
 };
 
-const MIN_OUTBOUND_M = 2 * ARRIVAL_RADIUS_M;
+const MIN_LEG_M = 2 * ARRIVAL_RADIUS_M;
 /** The outbound leg ends at a turn if one is within this share of its ideal length. */
 const TURN_TOLERANCE = 0.12;
 /** The shares of the ideal length at which it ends otherwise, in order of preference. */
@@ -33,7 +33,7 @@ export function toLeg({ geometry, distanceM, durationS, steps }: Route, phase: P
 export function truncateOutbound(route: Route, idealLengthM: number): Route | null {
   const offsetsM = listVertexOffsetsM(route.geometry);
   const routeLengthM = offsetsM[offsetsM.length - 1];
-  if (routeLengthM < MIN_OUTBOUND_M) {
+  if (routeLengthM < MIN_LEG_M) {
     return null;
   }
   const measureErrorM = (offsetM: number) => Math.abs(offsetM - idealLengthM);
@@ -53,4 +53,10 @@ export function truncateOutbound(route: Route, idealLengthM: number): Route | nu
     }
   }
   return null;
+}
+
+/** Ends `route` where it comes closest to `home`, if it does so well before its end. */
+export function truncateReturn(route: Route, home: LonLat): Route {
+  const arrivalM = findEarlyArrivalM(route.geometry, home);
+  return arrivalM !== null && arrivalM >= MIN_LEG_M ? sliceRouteTo(route, arrivalM) : route;
 }

@@ -5,7 +5,7 @@ import { RoutingError } from '../api/routingClient';
 import { EMPTY_COVERAGE, listLineCells } from '../coverage/coverageIndex';
 import { getLastPoint, measureBearingDeg, measureDistanceM, movePoint } from '../lib/geometry';
 import { getPlanningArea, planWalk } from './planWalk';
-import { isClockwise } from './routeMetrics';
+import { isClockwise, passesEndEarly } from './routeMetrics';
 
 const [HOME] = createLine([0, 0]);
 const SEEDS = Array.from({ length: 30 }, (_, seed) => seed);
@@ -125,6 +125,19 @@ describe('the plan', () => {
     const { plan } = await recordPlan({ answer: retraceOutbound });
 
     expect(plan.distanceM / 3000).toBeCloseTo(1.015, 2);
+  });
+
+  it('ends where it first passes home when every return route does', async () => {
+    const hook = createLine([-20, 0], [-20, -100], [0, -100], [0, 0]);
+    const answer = request =>
+      request.via
+        ? { ...createRoute([request.from, ...hook]), alternatives: [] }
+        : answerRouteRequest(request);
+
+    const { plan } = await recordPlan({ answer });
+
+    expect(measureDistanceM(getLastPoint(plan.inbound.geometry), HOME)).toBeLessThan(21);
+    expect(passesEndEarly(plan.inbound.geometry, HOME)).toBe(false);
   });
 
   it('is found where the streets end within the usual radius', async () => {

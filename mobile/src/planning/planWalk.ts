@@ -2,7 +2,7 @@ import { RoutingError, type RouteRequest, type RouteResponse } from '../api/rout
 import { getLastPoint, measureDistanceM } from '../lib/geometry';
 import type { LonLat } from '../lib/types';
 import { createAttemptFactory, MAX_ATTEMPTS, type Attempt } from './attempts';
-import { truncateOutbound } from './legs';
+import { truncateOutbound, truncateReturn } from './legs';
 import type { Candidate } from './rating';
 import { selectBestCandidate, type AttemptRoutes } from './selection';
 import { getViaPoint } from './strategies';
@@ -64,6 +64,12 @@ async function requestAttemptRoutes(
   return response && { strategy, outbound, returnRoutes: [response, ...response.alternatives] };
 }
 
+/** For a home whose only street passes it before curving back to it, which rules out every route. */
+function selectTruncatedReturn(request: PlanRequest, routes: AttemptRoutes): Candidate | null {
+  const returnRoutes = routes.returnRoutes.map(route => truncateReturn(route, request.home));
+  return selectBestCandidate(request, { ...routes, returnRoutes }, null);
+}
+
 /**
  * Plans a walk in at most `MAX_ATTEMPTS` attempts of two requests each. Rejects with a
  * `RoutingError`; for `outside-coverage`, its field is `from` for the start and `to` for home.
@@ -75,7 +81,7 @@ export async function planWalk(request: PlanRequest, context: PlanningContext): 
   for (let number = 1; number <= MAX_ATTEMPTS && !best?.isSufficient; number++) {
     const routes = await requestAttemptRoutes(request, createAttempt(number, best?.plan), context);
     if (routes) {
-      best = selectBestCandidate(request, routes, best);
+      best = selectBestCandidate(request, routes, best) ?? selectTruncatedReturn(request, routes);
     }
   }
 

@@ -43,18 +43,28 @@ export function measureDoubledM(line: LonLat[]): number {
   return doubledM;
 }
 
-/** Whether a walker on `line` would trigger arrival, at its end or at `pin`, well before its end. */
-export function passesEndEarly(line: LonLat[], pin?: LonLat): boolean {
+/**
+ * The distance along `line` at which a walker would trigger arrival, at its end or at `pin`, well
+ * before its end. Null if there is no such point.
+ */
+export function findEarlyArrivalM(line: LonLat[], pin?: LonLat): number | null {
   const ruler = createRuler(line[0]);
   const earlyLengthM = ruler.lineDistance(line) - FINAL_APPROACH_M;
   if (earlyLengthM <= 0) {
-    return false;
+    return null;
   }
   const earlyPart = ruler.lineSliceAlong(0, earlyLengthM, line);
-  const arrivalPoints = pin ? [getLastPoint(line), pin] : [getLastPoint(line)];
-  return arrivalPoints.some(
-    point => ruler.distance(point, ruler.pointOnLine(earlyPart, point).point) <= END_CLEARANCE_M,
-  );
+  for (const arrivalPoint of pin ? [pin, getLastPoint(line)] : [getLastPoint(line)]) {
+    const { point, index } = ruler.pointOnLine(earlyPart, arrivalPoint);
+    if (ruler.distance(point, arrivalPoint) <= END_CLEARANCE_M) {
+      return ruler.lineDistance([...earlyPart.slice(0, index + 1), point]);
+    }
+  }
+  return null;
+}
+
+export function passesEndEarly(line: LonLat[], pin?: LonLat): boolean {
+  return findEarlyArrivalM(line, pin) !== null;
 }
 
 /** By the signed area of `ring`, which need not be closed. */
