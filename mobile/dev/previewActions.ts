@@ -3,13 +3,12 @@ import { getHomePoint } from '../src/lib/geometry';
 import { DAILY_GOAL_RANGE, STRIDE_RANGE_M } from '../src/lib/settingRanges';
 import type { Repositories } from '../src/storage/types';
 import type { BrowserDatabase } from './browserDatabase';
-import { START_POSITION } from './device/deviceState';
 import { previewStore } from './previewStore';
 import { addSampleHistory, type SampleHistoryOptions } from './sampleHistory';
 
 /** Each action changes stored data behind the app's caches, so a page reload must follow. */
 export interface PreviewActions {
-  /** Stores the default settings and grants both permissions. */
+  /** Stores the default settings, with home at the walker's position, and grants permissions. */
   skipOnboarding(): Promise<void>;
   /** Also skips onboarding if it is unfinished. */
   addSampleHistory(options?: Pick<SampleHistoryOptions, 'strideM' | 'walks'>): Promise<void>;
@@ -22,7 +21,7 @@ export function createPreviewActions(
   router: RoutingClient,
 ): PreviewActions {
   async function skipOnboarding(): Promise<void> {
-    const [homeLon, homeLat] = START_POSITION;
+    const [homeLon, homeLat] = previewStore.getState().position;
     previewStore.setState({ stepPermission: 'granted', locationPermission: 'granted' });
     await repositories.settings.save({
       dailyGoal: DAILY_GOAL_RANGE.defaultValue,
@@ -41,7 +40,7 @@ export function createPreviewActions(
       if (!settings) {
         await skipOnboarding();
       }
-      const home = settings ? getHomePoint(settings) : START_POSITION;
+      const home = settings ? getHomePoint(settings) : previewStore.getState().position;
       await addSampleHistory({ ...options, repositories, router, home });
     },
     async reset() {

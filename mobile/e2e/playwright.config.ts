@@ -24,7 +24,7 @@ export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '50%',
+  workers: 2,
   reporter: 'list',
   timeout: 300_000,
   expect: { timeout: 30_000 },

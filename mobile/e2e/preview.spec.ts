@@ -30,3 +30,13 @@ test('the control panel resets the preview to a first visit', async ({ page, pre
   await preview.expectText('Take the long way home');
   await expect(page.getByLabel('Today’s steps')).toHaveValue('6000');
 });
+
+test('the control panel moves the walker to a typed latitude and longitude', async ({
+  page,
+  preview,
+}) => {
+  await page.getByLabel('Position').fill('49.2827, -123.1207');
+  await page.keyboard.press('Enter');
+
+  expect((await preview.getState()).position).toEqual([-123.1207, 49.2827]);
+});

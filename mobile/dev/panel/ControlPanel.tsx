@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { START_POSITION } from '../device/deviceState';
 import type { PreviewActions } from '../previewActions';
 import { previewStore } from '../previewStore';
 import { EventLog } from './EventLog';
-import { Section, SelectField, StepsField, SwitchField } from './fields';
+import { PositionField, Section, SelectField, StepsField, SwitchField } from './fields';
 import * as OPTIONS from './options';
 import './panel.css';
 
@@ -69,9 +68,10 @@ export function ControlPanel({ actions }: { actions: PreviewActions }) {
           />
           <SelectField label="GPS accuracy" name="accuracyM" options={OPTIONS.ACCURACIES_M} />
           <SwitchField label="No GPS signal" name="hasGpsSignal" isInverted />
-          <button type="button" onClick={() => previewStore.setState({ position: START_POSITION })}>
-            Move to the town centre
-          </button>
+          <PositionField />
+        </Section>
+        <Section title="output">
+          <EventLog />
         </Section>
         <Section title="network">
           <SwitchField label="Offline" name="isOnline" isInverted />
@@ -94,9 +94,6 @@ export function ControlPanel({ actions }: { actions: PreviewActions }) {
           <ActionButton label="Skip onboarding" action={actions.skipOnboarding} />
           <ActionButton label="Add sample history" action={() => actions.addSampleHistory()} />
           <ActionButton label="Reset everything" action={actions.reset} />
-        </Section>
-        <Section title="output">
-          <EventLog />
         </Section>
       </div>
       <p>map data © OpenStreetMap contributors</p>

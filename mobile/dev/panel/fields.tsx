@@ -3,6 +3,9 @@ import { useStore } from 'zustand';
 import { previewStore, setStateInBackground, type PreviewState } from '../previewStore';
 import type { Options } from './options';
 
+/** The limit of the map's Mercator projection. */
+const MAX_LATITUDE_DEG = 85;
+
 type FlagName = {
   [Name in keyof PreviewState]: PreviewState[Name] extends boolean ? Name : never;
 }[keyof PreviewState];
@@ -90,6 +93,33 @@ export function StepsField() {
         step={100}
         value={String(todaySteps)}
         onChange={event => setField('todaySteps', Math.max(0, +event.target.value))}
+      />
+    </label>
+  );
+}
+
+/** Takes "latitude, longitude", the order in which map apps copy a coordinate. */
+export function PositionField() {
+  const [lon, lat] = useStore(previewStore, state => state.position);
+
+  function submitPosition(input: HTMLInputElement): void {
+    const [newLat, newLon] = input.value.split(',').map(parseFloat);
+    if (Math.abs(newLat) <= MAX_LATITUDE_DEG && Math.abs(newLon) <= 180) {
+      previewStore.setState({ position: [newLon, newLat] });
+      input.value = '';
+    } else {
+      input.setCustomValidity('Enter latitude, longitude, such as 53.5575, 13.2625.');
+      input.reportValidity();
+    }
+  }
+
+  return (
+    <label>
+      Position (lat, lon)
+      <input
+        placeholder={`${lat.toFixed(4)}, ${lon.toFixed(4)}`}
+        onChange={event => event.target.setCustomValidity('')}
+        onKeyDown={event => event.key === 'Enter' && submitPosition(event.currentTarget)}
       />
     </label>
   );

@@ -58,9 +58,9 @@
 
   select,
   button,
-  input[type='number'] {
+  input:not([role='switch']) {
     box-sizing: border-box;
-    width: 124px;
+    width: 136px;
     height: 30px;
     padding: 0 8px;
     border: 0;
@@ -101,14 +101,14 @@
 }
 
 .event-log {
-  max-height: 132px;
+  max-height: 100px;
   margin: 0;
   padding: 0;
   overflow-y: auto;
 
   li {
     display: grid;
-    grid-template-columns: 80px 1fr;
+    grid-template-columns: 72px 1fr;
     align-items: baseline;
     margin-top: 4px;
   }
