@@ -4,7 +4,7 @@ import { LENGTH_TOLERANCE, MAX_OVERLAP_PCT, MAX_PREFERRED_EXCESS } from './thres
 import type { PlanIssue, WalkPlan } from './types';
 
 /** Lower is better. A plan in a lower tier wins whatever the penalties. */
-const TIER = { onTarget: 0, accepted: 1, reversed: 2, rejected: 3 };
+const TIER = { onTarget: 0, accepted: 1, borderline: 2, reversed: 3, rejected: 4 };
 
 /** Penalties, in percentage points of overlap. A short walk misses the goal, so it costs most. */
 const SHORTFALL_PCT_WEIGHT = 4;
@@ -17,6 +17,8 @@ const REVERSED_PENALTY = 10;
 
 /** Lengths are accurate to this share, so a plan on target keeps that far from the range's ends. */
 const LENGTH_MARGIN = 0.004;
+/** Overlap is sampled, so a plan this close to the limit may really exceed it. */
+const OVERLAP_MARGIN_PCT = 1;
 
 /** Past any of these limits, the remaining attempts look for a better plan. */
 const SUFFICIENT_OVERLAP_PCT = 20;
@@ -90,6 +92,7 @@ export function rateShape(rating: Rating, plan: WalkPlan, strategy: RouteStrateg
   return {
     tier: Math.max(
       rating.tier,
+      overlapPct > MAX_OVERLAP_PCT - OVERLAP_MARGIN_PCT ? TIER.borderline : TIER.onTarget,
       isReversed ? TIER.reversed : TIER.onTarget,
       plan.issues.length > 0 ? TIER.rejected : TIER.onTarget,
     ),

@@ -41,6 +41,12 @@ it('prefers an accepted short pair to one on target with over 30% overlap', () =
   expect(plan.issues).toEqual([]);
 });
 
+it('prefers an accepted short pair to one on target at the very limit of overlap', () => {
+  const plan = selectPlan([createReturn(3100, { overlapM: 605 }), createReturn(2900)]);
+
+  expect(plan.distanceM).toBeCloseTo(2900, -1);
+});
+
 it('prefers new streets among pairs on target', () => {
   const walked = createReturn(3050);
 
