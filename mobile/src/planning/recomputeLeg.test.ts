@@ -40,6 +40,17 @@ it('keeps about the remaining length of the return leg', async () => {
   expect(Math.abs(leg.distanceM / 1900 - 1)).toBeLessThan(0.05);
 });
 
+it('keeps about the remaining length near the end of a long walk', async () => {
+  const { leg } = await recordRecompute({
+    phase: 2,
+    position: createLine([200, 60])[0],
+    walkedGeometry: createLine([0, 0], [0, 3000], [2000, 3000], [2000, 0], [400, 0]),
+    remainingGeometry: createLine([400, 0], [0, 0]),
+  });
+
+  expect(Math.abs(leg.distanceM / 400 - 1)).toBeLessThan(0.15);
+});
+
 it('asks once for a way home that avoids what was walked', async () => {
   const { requests } = await recordRecompute(RETURN_REQUEST);
 

@@ -8,6 +8,11 @@ import type { RoutingContext } from './types';
 const SHORTFALL_PCT_WEIGHT = 2;
 const EXCESS_PCT_WEIGHT = 1;
 const EARLY_ARRIVAL_PENALTY = 1000;
+/**
+ * The server spreads its alternatives up to 2.5 times the length of `avoid`. Near home they would
+ * all be far too long, so only the first part of the walk, which is also near home, is sent.
+ */
+const MAX_AVOID_PER_REMAINING = 1.2;
 
 export interface RecomputeRequest {
   phase: Phase;
@@ -32,11 +37,10 @@ export async function recomputeLeg(
   }
 
   const remainingM = Math.max(1, measureLengthM(remainingGeometry));
-  const via = createRuler(to).along(remainingGeometry, remainingM / 2);
-  const response = await router.requestRoute(
-    { from: position, to, via, avoid: walkedGeometry },
-    signal,
-  );
+  const ruler = createRuler(to);
+  const via = ruler.along(remainingGeometry, remainingM / 2);
+  const avoid = ruler.lineSliceAlong(0, remainingM * MAX_AVOID_PER_REMAINING, walkedGeometry);
+  const response = await router.requestRoute({ from: position, to, via, avoid }, signal);
 
   const routes = [response, ...response.alternatives];
   const penalties = routes.map(({ distanceM, geometry }) => {
