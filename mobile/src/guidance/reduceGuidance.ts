@@ -20,7 +20,7 @@ import {
   type PositionFilter,
 } from './positionFilter';
 import { spliceLeg } from './spliceLeg';
-import { applyStepReading, updateStepLag, type StepReading } from './stepCounter';
+import { applyStepReading, areStepsLagging, type StepReading } from './stepCounter';
 import { WALK_EXPIRY_MS } from './thresholds';
 import { advanceClock } from './walkClock';
 import { getNextStatus, isActiveStatus, type StatusTrigger } from './walkStatus';
@@ -54,15 +54,19 @@ function hasCurrentPosition({ signal, displayPoint, filter }: GuidanceState): bo
   return signal.accuracyM !== null && displayPoint !== null && filter.jumpFixes.length === 0;
 }
 
+/** The distance walked, including the move that the odometer has yet to count. */
+function getLatestDistanceM(state: GuidanceState): number {
+  return isReliable(state.filter.estimate)
+    ? flushOdometer(state.odometer, getOdometerSample(state)).distanceM
+    : state.odometer.distanceM;
+}
+
 function pauseWalk(state: GuidanceState): GuidanceState {
-  const { distanceM } = isReliable(state.filter.estimate)
-    ? flushOdometer(state.odometer, getOdometerSample(state))
-    : state.odometer;
   return {
     ...state,
     isPaused: true,
     deviation: suspendDeviation(state.deviation),
-    odometer: { distanceM, anchor: null },
+    odometer: { distanceM: getLatestDistanceM(state), anchor: null },
   };
 }
 
@@ -83,13 +87,11 @@ function countSteps(
 ): GuidanceState {
   const stepCounter = reading ? applyStepReading(state.stepCounter, reading) : state.stepCounter;
   const walkSteps = getWalkSteps({ ...state, stepCounter });
-  const stepLag = updateStepLag(state.stepLag, {
-    hasCountRisen: walkSteps > getWalkSteps(state),
-    walkSteps,
-    distanceM: state.odometer.distanceM,
-    strideM,
-  });
-  return { ...state, stepCounter, stepLag };
+  const reportedDistanceM =
+    walkSteps > getWalkSteps(state) ? getLatestDistanceM(state) : state.stepLag.reportedDistanceM;
+  const { distanceM } = state.odometer;
+  const isLagging = areStepsLagging({ walkSteps, distanceM, reportedDistanceM, strideM });
+  return { ...state, stepCounter, stepLag: { isLagging, reportedDistanceM } };
 }
 
 function replaceRoute(state: GuidanceState, route: Route): GuidanceState {

@@ -79,6 +79,16 @@ describe('steps are catching up', () => {
     expect(guidance.getView().areStepsCatchingUp).toBe(false);
   });
 
+  it("not when a detour's distance is counted after its steps", () => {
+    const guidance = startGuidance();
+    guidance.walk('0,0 100,0');
+    guidance.jumpTo([100, -70]);
+    guidance.readSteps(6227);
+    guidance.stand([100, -70], 30);
+    guidance.readSteps(6227);
+    expect(guidance.getView().areStepsCatchingUp).toBe(false);
+  });
+
   it('never while the walker stands still', () => {
     const guidance = startGuidance();
     guidance.stand([0, 0], 120);

@@ -40,14 +40,15 @@ export function applyStepReading(counter: StepCounter, reading: StepReading): St
   return isHigher ? { ...counter, todaySteps: reading.todaySteps } : counter;
 }
 
-export function updateStepLag(
-  lag: StepLag,
-  walk: { hasCountRisen: boolean; walkSteps: number; distanceM: number; strideM: number },
-): StepLag {
-  const reportedDistanceM = walk.hasCountRisen ? walk.distanceM : lag.reportedDistanceM;
+export function areStepsLagging(walk: {
+  walkSteps: number;
+  distanceM: number;
+  reportedDistanceM: number;
+  strideM: number;
+}): boolean {
   const expectedSteps = estimateSteps(walk.distanceM - MAX_UNREPORTED_DISTANCE_M, walk.strideM);
-  const isLagging =
-    walk.distanceM - reportedDistanceM > MAX_UNREPORTED_DISTANCE_M ||
-    walk.walkSteps < MIN_REPORTED_SHARE * expectedSteps;
-  return { isLagging, reportedDistanceM };
+  return (
+    walk.distanceM - walk.reportedDistanceM > MAX_UNREPORTED_DISTANCE_M ||
+    walk.walkSteps < MIN_REPORTED_SHARE * expectedSteps
+  );
 }
