@@ -1,7 +1,7 @@
 import type { LonLat } from '../lib/types';
 import { findVertexIndex, getPointAt, type LegProfile } from './legProfile';
 
-export interface LegMatch {
+interface LegMatch {
   progressM: number;
   /** Distance from the searched position to the leg at `progressM`. */
   offsetM: number;

@@ -4,9 +4,9 @@ import { isActiveStatus } from '../guidance/walkStatus';
 import type { TrackPoint } from '../lib/types';
 import type { WalkRepository } from '../storage/types';
 
-export const WRITE_INTERVAL_MS = 3000;
+const WRITE_INTERVAL_MS = 3000;
 
-export interface WalkWriter {
+interface WalkWriter {
   /** Queues `state` for the next write, which a change of status, pause or leg starts at once. */
   enqueue(state: GuidanceState): void;
   flush(): void;

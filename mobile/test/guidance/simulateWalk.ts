@@ -32,7 +32,7 @@ interface TurnRecord {
   wasPassedInDropout: boolean;
 }
 
-export interface SimulationResult {
+interface SimulationResult {
   sigmaM: number;
   failures: WalkFailure[];
   /** Recorded over true distance, minus one. */
