@@ -7,7 +7,14 @@ import { isActiveStatus } from './walkStatus';
 /** The stored format of `Walk.checkpoint`. A change to any of these types needs a new `version`. */
 interface Checkpoint extends Pick<
   GuidanceState,
-  'isPaused' | 'clock' | 'countdownMs' | 'progress' | 'directions' | 'odometer' | 'stepCounter'
+  | 'isPaused'
+  | 'clock'
+  | 'countdownMs'
+  | 'progress'
+  | 'directions'
+  | 'odometer'
+  | 'stepCounter'
+  | 'stepLag'
 > {
   version: 1;
   lastSeen: { point: LonLat; timeMs: number };
@@ -20,7 +27,7 @@ export function readCheckpoint({ checkpoint }: Walk): Checkpoint | null {
 /** The walk's row as of `state`. */
 export function toWalkRecord(state: GuidanceState): Walk {
   const { status, isPaused, clock, countdownMs, progress, directions } = state;
-  const { odometer, stepCounter } = state;
+  const { odometer, stepCounter, stepLag } = state;
   const { point, timeMs } = state.filter.estimate;
   const checkpoint: Checkpoint = {
     version: 1,
@@ -31,6 +38,7 @@ export function toWalkRecord(state: GuidanceState): Walk {
     directions,
     odometer,
     stepCounter,
+    stepLag,
     lastSeen: { point, timeMs },
   };
   const isEnded = !isActiveStatus(status);
@@ -66,6 +74,7 @@ export function restoreGuidanceState(
     directions,
     odometer,
     stepCounter: checkpoint.stepCounter,
+    stepLag: checkpoint.stepLag,
     filter: createPositionFilter(checkpoint.lastSeen.point, checkpoint.lastSeen.timeMs),
   };
 }

@@ -1,3 +1,4 @@
+import { readCheckpoint } from '../guidance/checkpoint';
 import { measureDistanceM, toLonLat } from '../lib/geometry';
 import { snapToRange, STRIDE_RANGE_M } from '../lib/settingRanges';
 import type { TrackPoint, Walk } from '../lib/types';
@@ -41,9 +42,15 @@ export function hasGoodTrack(walk: Walk, track: TrackPoint[]): boolean {
 }
 
 /**
- * The measured stride, or null if there are too few samples or it agrees with `currentStrideM`.
- * The median ignores a walk whose last steps never reached the health store in time.
+ * The distance that the ended walk's steps account for, or null if its track is not good. The
+ * health store lags, so this is the distance at which the step count last rose.
  */
+export function getStrideDistanceM(walk: Walk, track: TrackPoint[]): number | null {
+  const distanceM = readCheckpoint(walk)?.stepLag.reportedDistanceM ?? walk.actualDistanceM;
+  return hasGoodTrack(walk, track) ? distanceM : null;
+}
+
+/** The measured stride, or null if there are too few samples or it agrees with `currentStrideM`. */
 export function getStrideOfferM(samples: StrideSample[], currentStrideM: number): number | null {
   const stridesM = samples
     .map(({ distanceM, stepCount }) => distanceM / stepCount)

@@ -101,6 +101,23 @@ describe('stride samples', () => {
     expect(await history.listStrideSamples(5)).toEqual([{ distanceM: 2900, stepCount: 4200 }]);
   });
 
+  const LAGGING_WALK = {
+    actualDistanceM: 3000,
+    endSteps: 9600,
+    checkpoint: JSON.stringify({ stepLag: { reportedDistanceM: 2700 } }),
+  };
+
+  it('leave out the distance whose steps had not reached the health store', async () => {
+    await storeWalkOn(1, LAGGING_WALK);
+    expect(await history.listStrideSamples(5)).toEqual([{ distanceM: 2700, stepCount: 3600 }]);
+  });
+
+  it('cover the whole distance once the late steps arrive', async () => {
+    await storeWalkOn(1, { ...LAGGING_WALK, id: 'late' });
+    await repositories.walks.saveLateSteps('late', { endSteps: 10000, status: 'completed' });
+    expect(await history.listStrideSamples(5)).toEqual([{ distanceM: 3000, stepCount: 4000 }]);
+  });
+
   it('start again from later walks after being discarded', async () => {
     await storeWalkOn(1);
     await history.discardStrideSamples();

@@ -73,16 +73,15 @@ export function createHistoryRepository(database: SqlDatabase): HistoryRepositor
     listStrideSamples(limit) {
       // The unary plus keeps the query on walks_by_start, which needs no sort.
       return database.query<StrideSample>(
-        `SELECT actualDistanceM AS distanceM, endSteps - startSteps AS stepCount
-        FROM ${ENDED_WALKS} WHERE +status = 'completed' AND isStrideSample = 1 ${NEWEST_FIRST} LIMIT ?`,
+        `SELECT strideDistanceM AS distanceM, endSteps - startSteps AS stepCount
+        FROM ${ENDED_WALKS} WHERE +status = 'completed' AND strideDistanceM IS NOT NULL
+        ${NEWEST_FIRST} LIMIT ?`,
         [limit],
       );
     },
 
     discardStrideSamples() {
-      return database.batch([
-        ['UPDATE walk_results SET isStrideSample = 0 WHERE isStrideSample = 1'],
-      ]);
+      return database.batch([['UPDATE walk_results SET strideDistanceM = NULL']]);
     },
   };
 }

@@ -4,6 +4,7 @@ import { migrateDatabase, MIGRATIONS } from './migrations';
 import { createSettingsRepository } from './settingsRepository';
 import type { SqlDatabase } from './sqlDatabase';
 import { createTaskQueue } from './taskQueue';
+import { truncateLog } from './truncateLog';
 import type { RegenLogRepository, Repositories } from './types';
 import { createWalkRepository } from './walkRepository';
 
@@ -25,11 +26,7 @@ async function deleteAllData(database: SqlDatabase): Promise<void> {
   );
   await database.batch(tables.map(({ name }) => [`DELETE FROM "${name}"`]));
   await database.query('VACUUM');
-  // The write-ahead log still holds earlier versions of the pages until it is truncated.
-  const [{ busy }] = await database.query<{ busy: number }>('PRAGMA wal_checkpoint(TRUNCATE)');
-  if (busy !== 0) {
-    throw new Error('PRAGMA wal_checkpoint(TRUNCATE) was blocked, so the log was not erased');
-  }
+  await truncateLog(database);
 }
 
 /** Migrates `database`. Rejects, and changes nothing, if it is unreadable or from a newer release. */

@@ -1,12 +1,13 @@
 import { matchTrack } from '../coverage/trackMatching';
 import { getDayNumber } from '../history/statistics';
-import { hasGoodTrack } from '../history/stride';
+import { getStrideDistanceM } from '../history/stride';
 import { createThumbnail } from '../history/thumbnail';
 import type { RouteLeg, TrackPoint, Walk } from '../lib/types';
 import { prepareCoverageDelete, prepareCoverageInsert } from './coverageRepository';
 import { REFRESH_TOTALS } from './historyRepository';
 import type { SqlDatabase, SqlStatement, SqlValue } from './sqlDatabase';
 import type { EnqueueTask } from './taskQueue';
+import { truncateLog } from './truncateLog';
 import type { WalkRepository, WalkUpdate, WalkWithLegs } from './types';
 import { buildLegUpsert, buildWalkInsert, buildWalkUpdate } from './walkStatements';
 
@@ -88,11 +89,11 @@ async function saveEndedWalk(database: SqlDatabase, update: WalkUpdate): Promise
   await database.batch([
     ...buildWalkUpdate({ ...update, walk: { ...walk, newDistanceM } }),
     [
-      'INSERT INTO walk_results (walkId, startDay, isStrideSample, thumbnail) VALUES (?, ?, ?, ?)',
+      'INSERT INTO walk_results (walkId, startDay, strideDistanceM, thumbnail) VALUES (?, ?, ?, ?)',
       [
         walk.id,
         getDayNumber(startedAt),
-        Number(hasGoodTrack(walk, track)),
+        getStrideDistanceM(walk, track),
         JSON.stringify(thumbnail),
       ],
     ],
@@ -135,6 +136,11 @@ export function createWalkRepository(database: SqlDatabase, enqueue: EnqueueTask
     saveLateSteps(walkId, { endSteps, status }) {
       return write([
         ['UPDATE walks SET endSteps = ?, status = ? WHERE id = ?', [endSteps, status, walkId]],
+        [
+          `UPDATE walk_results SET strideDistanceM = (SELECT actualDistanceM FROM walks WHERE id = walkId)
+          WHERE walkId = ? AND strideDistanceM IS NOT NULL`,
+          [walkId],
+        ],
         REFRESH_TOTALS,
       ]);
     },
@@ -142,13 +148,14 @@ export function createWalkRepository(database: SqlDatabase, enqueue: EnqueueTask
     saveNote: (walkId, note) => write([['UPDATE walks SET note = ? WHERE id = ?', [note, walkId]]]),
 
     deleteById(walkId) {
-      return enqueue(async () =>
-        database.batch([
+      return enqueue(async () => {
+        await database.batch([
           ...(await prepareCoverageDelete(database, walkId)),
           ['DELETE FROM walks WHERE id = ?', [walkId]],
           REFRESH_TOTALS,
-        ]),
-      );
+        ]);
+        await truncateLog(database);
+      });
     },
   };
 }
