@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     marginLeft: TITLE_OFFSET,
     pointerEvents: 'none',
   },
-  action: { alignSelf: 'flex-end', marginRight: SPACING.xs },
+  action: { alignSelf: 'flex-end', marginBottom: 3, marginRight: SPACING.xs },
 });

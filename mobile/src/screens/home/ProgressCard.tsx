@@ -44,6 +44,7 @@ export function ProgressCard({ stepCount, isLoading, isCompact }: ProgressCardPr
   const ringSize = useIsLargeText()
     ? RING_SIZES.largeText
     : RING_SIZES[isCompact ? 'compact' : 'regular'];
+  const isNarrowRing = ringSize !== RING_SIZES.regular;
   const remainingSteps = stepCount === null ? null : getRemainingSteps(dailyGoal, stepCount);
   const countText = stepCount === null ? MISSING_VALUE : formatCount(stepCount);
   const goalText = `of ${formatCount(dailyGoal)} steps`;
@@ -64,7 +65,9 @@ export function ProgressCard({ stepCount, isLoading, isCompact }: ProgressCardPr
               <Spinner />
             </View>
           ) : (
-            <Text variant="display">{countText}</Text>
+            <Text variant="display" style={isNarrowRing && styles.smallCount}>
+              {countText}
+            </Text>
           )}
           <Text variant="caption">{goalText}</Text>
         </ProgressRing>
@@ -84,6 +87,7 @@ export function ProgressCard({ stepCount, isLoading, isCompact }: ProgressCardPr
 const styles = StyleSheet.create({
   card: { gap: 26, paddingTop: 28, paddingBottom: 20 },
   compactCard: { gap: SPACING.md, paddingVertical: 14 },
+  smallCount: { fontSize: 36, lineHeight: 44, letterSpacing: -1.4 },
   centered: { alignItems: 'center', gap: SPACING.sm },
   spinner: { height: 52, justifyContent: 'center' },
 });

@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { usePreferences } from '../../context/AppDataContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getDestination, getHomePoint } from '../../lib/geometry';
 import { SPACING } from '../../theme/tokens';
 import { selectHighlightedPhase, useWalkView } from './useWalkView';
@@ -72,9 +73,11 @@ interface MapControlsProps {
 }
 
 export function MapControls({ cameraMode, onCameraModeChange }: MapControlsProps): ReactElement {
+  // Large text leaves too little height between the banner and the sheet for a column.
+  const isInRow = useIsLargeText();
   const isFollowing = cameraMode === 'follow';
   return (
-    <View style={styles.controls}>
+    <View style={[styles.controls, isInRow && styles.row]}>
       <MuteButton />
       <AppleMapsButton />
       <IconButton
@@ -89,13 +92,6 @@ export function MapControls({ cameraMode, onCameraModeChange }: MapControlsProps
 }
 
 const styles = StyleSheet.create({
-  // The column wraps leftwards when the banner and the sheet leave it too little height.
-  controls: {
-    flex: 1,
-    flexWrap: 'wrap-reverse',
-    alignContent: 'flex-start',
-    gap: 10,
-    paddingRight: SPACING.xs,
-    pointerEvents: 'box-none',
-  },
+  controls: { alignSelf: 'flex-end', gap: 10, paddingRight: SPACING.xs, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', gap: SPACING.xs, paddingRight: 0 },
 });

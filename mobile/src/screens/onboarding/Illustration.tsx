@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RADII } from '../../theme/tokens';
@@ -10,13 +10,16 @@ const CANVAS_SIZE = 340;
 /** Streets run past the canvas, so that they fill a frame that is wider than it is high. */
 const STREET_GRID = 'M65 0V340M170 0V340M275 0V340M-200 70H540M-200 170H540M-200 270H540';
 
-export const FRAME_STYLE = {
-  flexGrow: 1000,
-  minHeight: 230,
-  maxHeight: CANVAS_SIZE,
-  overflow: 'hidden',
-  borderRadius: RADII.sheet,
-} as const;
+/** The frame takes the height that the page's text leaves, within limits. */
+export function useFrameStyle(): ViewStyle {
+  return {
+    flexGrow: 1,
+    minHeight: useIsLargeText() ? 150 : 230,
+    maxHeight: CANVAS_SIZE,
+    overflow: 'hidden',
+    borderRadius: RADII.sheet,
+  };
+}
 
 interface IllustrationProps {
   /** SVG elements in canvas coordinates. */
@@ -27,12 +30,12 @@ interface IllustrationProps {
 
 export function Illustration({ drawing, children }: IllustrationProps): ReactElement {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const frameStyle = useFrameStyle();
   const [scale, setScale] = useState(1);
   return (
     <View
       aria-hidden
-      style={[styles.frame, isLargeText && styles.shortFrame]}
+      style={[frameStyle, styles.frame]}
       onLayout={({ nativeEvent: { layout } }) =>
         setScale(Math.min(layout.width, layout.height) / CANVAS_SIZE)
       }>
@@ -71,12 +74,10 @@ export function LabelOverlay(props: OverlayProps): ReactElement | null {
 
 const useStyles = createThemedStyles(colors => ({
   frame: {
-    ...FRAME_STYLE,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.primaryContainer,
   },
-  shortFrame: { minHeight: 130 },
   canvas: { position: 'absolute', width: CANVAS_SIZE, height: CANVAS_SIZE },
   overlay: {
     position: 'absolute',

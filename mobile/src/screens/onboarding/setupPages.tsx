@@ -8,7 +8,7 @@ import { formatCount } from '../../lib/format';
 import { DAILY_GOAL_RANGE } from '../../lib/settingRanges';
 import type { LonLat } from '../../lib/types';
 import { RADII, SPACING } from '../../theme/tokens';
-import { FRAME_STYLE } from './Illustration';
+import { useFrameStyle } from './Illustration';
 import { GoalIllustration, IdeaIllustration } from './illustrations';
 import { OnboardingPage, type Pager } from './OnboardingPage';
 
@@ -58,6 +58,7 @@ interface HomePointPageProps {
 
 export function HomePointPage({ pager, selection, onFinish }: HomePointPageProps): ReactElement {
   const { point } = selection;
+  const frameStyle = useFrameStyle();
   const prepareMap = useEffectEvent(selection.prepareMap);
   useEffect(() => {
     prepareMap();
@@ -66,7 +67,7 @@ export function HomePointPage({ pager, selection, onFinish }: HomePointPageProps
   return (
     <OnboardingPage
       pager={pager}
-      illustration={<HomePointMap selection={selection} style={FRAME_STYLE} />}
+      illustration={<HomePointMap selection={selection} style={frameStyle} />}
       title="Where is home"
       punctuation="?"
       body={`Every walk ends here. Press and hold the map to ${point ? 'move' : 'drop'} the pin.`}

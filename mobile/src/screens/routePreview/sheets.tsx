@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { Title } from '../../components/Title';
 import { useSettings } from '../../context/AppDataContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatCount, formatDistance } from '../../lib/format';
 import { MAX_REGENERATIONS } from '../../planning/regenerateLimit';
 import { estimateDistanceM } from '../../planning/target';
@@ -98,6 +99,7 @@ export function PlanSheet({
   onHeightChange,
 }: PlanSheetProps): ReactElement {
   const { units } = useSettings().settings;
+  const isLargeText = useIsLargeText();
   const notice = problem && describeProblem(problem, units);
   return (
     <Sheet
@@ -126,7 +128,8 @@ export function PlanSheet({
           </ButtonRow>
           {remainingRegenerations !== undefined && (
             <Text variant="caption" isCentered>
-              {remainingRegenerations} of {MAX_REGENERATIONS} new routes left this hour
+              {remainingRegenerations} of {MAX_REGENERATIONS} new routes left
+              {isLargeText ? '' : ' this hour'}
             </Text>
           )}
         </>
