@@ -7,9 +7,13 @@ import type { PlanRequest, WalkPlan } from './types';
 
 export const MAX_ATTEMPTS = 5;
 
-/** After this many attempts without a route, the radius is likely to exceed the streets' extent. */
-const FULL_RADIUS_ATTEMPTS = 2;
-const REDUCED_RADIUS_SCALE = 0.65;
+/**
+ * After this many attempts without a plan, the radius is the likely cause: a long one exceeds the
+ * streets' extent, and a short one ends before the nearest street.
+ */
+const USUAL_RADIUS_ATTEMPTS = 2;
+const FALLBACK_RADIUS_SCALE = 0.65;
+const MIN_FALLBACK_RADIUS_M = 500;
 /** Where the only way home is the way out, the usual outbound leg gives 75% of the target. */
 const NO_LOOP_SCALE = 1.5;
 
@@ -29,6 +33,7 @@ export function createAttemptFactory(request: PlanRequest, random: () => number)
   const strategy = resolveStrategy(request, random);
   const pickBearing = createBearingPicker(request, random);
   const radiusM = targetDistanceM / 2 / DETOUR_FACTOR;
+  const fallbackRadiusM = Math.max(radiusM * FALLBACK_RADIUS_SCALE, MIN_FALLBACK_RADIUS_M);
   const outboundLengthM = targetDistanceM * OUTBOUND_SHARE;
 
   /** For an accepted loop in the wrong direction: the bearing that walks it backwards. */
@@ -50,8 +55,11 @@ export function createAttemptFactory(request: PlanRequest, random: () => number)
       const aim = movePoint(start, NO_LOOP_SCALE * radiusM, bestPlan.bearingDeg);
       return { ...attempt, aim, outboundLengthM: NO_LOOP_SCALE * outboundLengthM };
     }
-    const scale = !bestPlan && attemptNumber > FULL_RADIUS_ATTEMPTS ? REDUCED_RADIUS_SCALE : 1;
+    const isRadiusUsual = bestPlan !== undefined || attemptNumber <= USUAL_RADIUS_ATTEMPTS;
     const bearingDeg = pickBearing(side, findReversingBearingDeg(bestPlan));
-    return { ...attempt, aim: movePoint(start, scale * radiusM, bearingDeg) };
+    return {
+      ...attempt,
+      aim: movePoint(start, isRadiusUsual ? radiusM : fallbackRadiusM, bearingDeg),
+    };
   };
 }

@@ -140,15 +140,15 @@ describe('the plan', () => {
     expect(passesEndEarly(plan.inbound.geometry, HOME)).toBe(false);
   });
 
-  it('is found where the streets end within the usual radius', async () => {
-    const answer = failRequests(
-      new RoutingError('outside-coverage', 'Refused', 'to'),
-      request => measureDistanceM(HOME, request.to) > 1000,
+  it.each([
+    ['the streets end within', 3000, distanceM => distanceM > 1000],
+    ['the nearest street is beyond', 375, distanceM => distanceM > 0 && distanceM < 300],
+  ])('is found where %s the usual radius', async (_, targetDistanceM, isStreetless) => {
+    const answer = failRequests(new RoutingError('no-route', 'Refused'), request =>
+      isStreetless(measureDistanceM(HOME, request.to)),
     );
 
-    const { plan } = await recordPlan({ answer });
-
-    expect(plan.issues).toEqual([]);
+    expect((await recordPlan({ answer, targetDistanceM })).plan.issues).toEqual([]);
   });
 });
 
