@@ -38,7 +38,7 @@ async function emitFix([longitude, latitude]) {
 
 async function completeOnboarding() {
   await launchFreshInstall();
-  for (const name of ['Continue', 'Allow step access', 'Allow location access', 'Continue']) {
+  for (const name of ['Continue', 'Continue', 'Continue', 'Continue']) {
     await pressControl(name);
   }
   await pressControl('Use my current location');

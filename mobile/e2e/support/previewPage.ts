@@ -145,7 +145,9 @@ export class PreviewPage {
   }
 
   async completeOnboarding(): Promise<void> {
-    await this.press('Continue', 'Allow step access', 'Allow location access');
+    await this.press('Continue', 'Continue');
+    await this.expectText('Never miss a turn');
+    await this.press('Continue');
     await this.expectText('Set your daily goal');
     await this.press('Continue', 'Finish');
   }

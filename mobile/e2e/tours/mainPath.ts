@@ -5,9 +5,9 @@ export const tourMainPath: Tour = async (preview, visit) => {
   await visit('onboarding-idea', 'Take the long way home');
   await preview.press('Continue');
   await visit('onboarding-steps', 'Every step counts');
-  await preview.press('Allow step access');
+  await preview.press('Continue');
   await visit('onboarding-location', 'Never miss a turn');
-  await preview.press('Allow location access');
+  await preview.press('Continue');
   await visit('onboarding-goal', 'Set your daily goal');
   await preview.press('Continue');
   await visit('onboarding-home-by-location', 'to move the pin');

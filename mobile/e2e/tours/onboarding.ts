@@ -10,9 +10,9 @@ export const tourLaunch: Tour = async (preview, visit) => {
 
 export const tourOnboarding: Tour = async (preview, visit) => {
   await preview.setState({ stepPermissionAnswer: 'denied', locationPermissionAnswer: 'denied' });
-  await preview.press('Continue', 'Allow step access');
+  await preview.press('Continue', 'Continue');
   await visit('onboarding-steps-refused', 'Grant access');
-  await preview.press('Continue', 'Allow location access');
+  await preview.press('Continue', 'Continue');
   await visit('onboarding-location-refused', /^Settings$/);
   await preview.press('Continue', 'Continue');
   await visit('onboarding-home-unset', 'to drop the pin');

@@ -1,4 +1,4 @@
-interface PermissionSource<Permission> {
+export interface PermissionSource<Permission> {
   permissionState(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
 }

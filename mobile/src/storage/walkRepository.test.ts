@@ -33,7 +33,12 @@ function failInserts(table) {
 async function startWalk() {
   const planned = createPlannedWalk();
   await walks.savePlanned(planned);
-  const walk = { ...planned.walk, status: 'outbound', startedAt: STARTED_AT, checkpoint: '{}' };
+  const walk = {
+    ...planned.walk,
+    status: 'outbound',
+    startedAt: STARTED_AT,
+    checkpoint: JSON.stringify({ stepLag: { reportedDistanceM: 0 } }),
+  };
   await walks.saveProgress({ walk });
   const trackPoints = createTrack(walk.id, planned.legs[0].geometry, STARTED_AT);
   const endedWalk = {

@@ -8,6 +8,8 @@ import { useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from '../Icon';
 import { Spinner } from '../Spinner';
 
+const BUTTON_HEIGHT = 56;
+
 interface ButtonAppearance {
   mode: 'contained' | 'outlined' | 'text';
   background?: keyof Palette;
@@ -66,7 +68,10 @@ export function Button({
       textColor={colors[foreground]}
       maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
       style={[styles.button, style]}
-      contentStyle={isText ? styles.textContent : styles.content}
+      contentStyle={[
+        isText ? styles.textContent : styles.content,
+        mode === 'outlined' && styles.outlinedContent,
+      ]}
       labelStyle={isText ? styles.textLabel : TYPOGRAPHY.button}>
       {label}
     </PaperButton>
@@ -88,7 +93,8 @@ export function ButtonRow({ children }: { children: ReactNode[] }): ReactElement
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADII.pill },
-  content: { minHeight: 56, marginHorizontal: -SPACING.md },
+  content: { minHeight: BUTTON_HEIGHT, marginHorizontal: -SPACING.md },
+  outlinedContent: { minHeight: BUTTON_HEIGHT - 2 },
   textContent: { minHeight: MIN_TOUCH_TARGET },
   textLabel: { ...TYPOGRAPHY.heading, fontSize: 15 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },

@@ -52,5 +52,5 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: `0px -1px 0px ${colors.overlayBorder}, ${SHADOWS.sheet}`,
   },
   content: { gap: SPACING.lg, paddingVertical: SPACING.xs, paddingHorizontal: SPACING.screen },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.screen },
+  footer: { gap: 10, paddingTop: SPACING.md, paddingHorizontal: SPACING.screen },
 }));

@@ -35,7 +35,7 @@ function dropPin() {
 it('moves on when step access is granted', async () => {
   await renderPage(1, { stepPermission: 'undetermined' });
 
-  await pressControl('Allow step access');
+  await pressControl('Continue');
 
   expect(screen.getByText('Never miss a turn.')).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ it('moves on when step access is granted', async () => {
 it('offers directions and Continue when step access is refused', async () => {
   await renderPage(1, { stepPermission: 'undetermined', stepPermissionAnswer: 'denied' });
 
-  await pressControl('Allow step access');
+  await pressControl('Continue');
 
   expect(screen.getByText(/In Health, tap your picture/)).toBeOnTheScreen();
   expect(getButton('Continue')).toBeEnabled();
@@ -52,7 +52,7 @@ it('offers directions and Continue when step access is refused', async () => {
 it('offers directions and Continue when location is refused', async () => {
   await renderPage(2, { locationPermission: 'undetermined', locationPermissionAnswer: 'denied' });
 
-  await pressControl('Allow location access');
+  await pressControl('Continue');
 
   expect(screen.getByText(/Location is off/)).toBeOnTheScreen();
   expect(getButton('Continue')).toBeEnabled();

@@ -1,35 +1,24 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { useServices } from '../../context/ServicesContext';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
 import { LOCATION_MESSAGES, STEP_ACCESS_MESSAGE } from '../../lib/permissionMessages';
 import { LocationIllustration, StepsIllustration } from './illustrations';
 import { OnboardingPage, type Pager } from './OnboardingPage';
-import { usePermissionRequest } from './usePermissionRequest';
+import { usePermissionPage } from './usePermissionPage';
 
 export function StepAccessPage({ pager }: { pager: Pager }): ReactElement {
   const { steps } = useServices();
   const openSettings = useOpenSettings(steps);
-  const {
-    permission = 'undetermined',
-    isRequesting,
-    requestPermission,
-  } = usePermissionRequest('steps', steps, pager.showNextPage);
-  const isUndecided = permission === 'undetermined';
+  const { permission, action } = usePermissionPage('steps', steps, pager.showNextPage);
 
   return (
     <OnboardingPage
       pager={pager}
       illustration={<StepsIllustration />}
       title="Every step counts"
-      body="Longway reads today’s steps from Apple Health to size your walk. They never leave this phone."
-      action={
-        isUndecided
-          ? { label: 'Allow step access', isLoading: isRequesting, onPress: requestPermission }
-          : undefined
-      }>
-      {isUndecided && <Button variant="text" label="Not now" onPress={pager.showNextPage} />}
+      body="Longway asks to read today’s steps from Apple Health, to size your walk. They never leave this phone."
+      action={action}>
       {permission === 'granted' && (
         <Banner tone="positive" icon="check" title="Step access is on." />
       )}
@@ -47,25 +36,15 @@ export function StepAccessPage({ pager }: { pager: Pager }): ReactElement {
 export function LocationAccessPage({ pager }: { pager: Pager }): ReactElement {
   const { location } = useServices();
   const openSettings = useOpenSettings(location);
-  const {
-    permission = 'undetermined',
-    isRequesting,
-    requestPermission,
-  } = usePermissionRequest('location', location, pager.showNextPage);
-  const isUndecided = permission === 'undetermined';
+  const { permission, action } = usePermissionPage('location', location, pager.showNextPage);
 
   return (
     <OnboardingPage
       pager={pager}
       illustration={<LocationIllustration />}
       title="Never miss a turn"
-      body="Your location guides you while the app is open. Planning sends only a route’s coordinates, never who you are."
-      action={
-        isUndecided
-          ? { label: 'Allow location access', isLoading: isRequesting, onPress: requestPermission }
-          : undefined
-      }>
-      {isUndecided && <Button variant="text" label="Not now" onPress={pager.showNextPage} />}
+      body="Longway asks for your location to guide you while it’s open. Planning sends only a route’s coordinates, never who you are."
+      action={action}>
       {permission === 'granted' && <Banner tone="positive" icon="check" title="Location is on." />}
       {(permission === 'denied' || permission === 'approximate') && (
         <Banner

@@ -64,7 +64,8 @@ describe('planning', () => {
   it('says what is off about a plan that is not accepted', async () => {
     const services = await renderHome();
     const { requestRoute } = services.router;
-    services.router.requestRoute = async ({ from, to }) => requestRoute({ from, to });
+    services.router.requestRoute = ({ from, to, avoid }) =>
+      requestRoute({ from, to: avoid ? to : NEARBY_POINT });
 
     await pressControl('Start Dynamic Walk');
 
