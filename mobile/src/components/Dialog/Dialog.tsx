@@ -37,7 +37,10 @@ export function Dialog({
     <Portal>
       <PaperDialog visible={isVisible} onDismiss={onCancel} style={styles.dialog}>
         <View role="alertdialog" aria-label={title} style={styles.layout}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            style={styles.scrollView}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}>
             <Title punctuation={punctuation}>{title}</Title>
             {message !== undefined && <Text color="textSecondary">{message}</Text>}
             {children && <View style={styles.children}>{children}</View>}
@@ -65,6 +68,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   layout: { flexShrink: 1 },
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
   children: { marginTop: SPACING.sm },
   actions: { gap: SPACING.xs, marginTop: SPACING.md },

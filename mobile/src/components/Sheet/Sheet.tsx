@@ -31,7 +31,10 @@ export function Sheet({
     <Animated.View
       onLayout={event => onHeightChange?.(event.nativeEvent.layout.height)}
       style={[styles.sheet, { maxHeight, paddingBottom }, entranceStyle]}>
-      <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollArea
+        style={styles.scrollArea}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}>
         {children}
       </ScrollArea>
       {footer && <View style={styles.footer}>{footer}</View>}
@@ -51,6 +54,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: `0px -1px 0px ${colors.overlayBorder}, ${SHADOWS.sheet}`,
   },
+  // A scroll view grows by default, which on the phone stretches the sheet to its maximum height.
+  scrollArea: { flexGrow: 0 },
   content: { gap: SPACING.lg, paddingVertical: SPACING.xs, paddingHorizontal: SPACING.screen },
   footer: { gap: 10, paddingTop: SPACING.md, paddingHorizontal: SPACING.screen },
 }));

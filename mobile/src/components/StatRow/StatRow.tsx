@@ -36,8 +36,6 @@ export function StatRow({ stats, style }: StatRowProps): ReactElement {
           <Text
             variant="figure"
             color={isWarning ? 'onWarningContainer' : 'textPrimary'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
             style={isWarning && styles.warning}>
             {value}
           </Text>
