@@ -13,7 +13,7 @@ import { estimateSteps } from '../../planning/target';
 import { PHASE_STYLES } from '../../theme/phases';
 import { RADII, SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import type { StoredPlan } from './generatePlan';
+import { isAtHome, type StoredPlan } from './generatePlan';
 import { describeIssues } from './planMessages';
 
 function LegLabel({ leg }: { leg: RouteLeg }): ReactElement {
@@ -33,10 +33,18 @@ function LegLabel({ leg }: { leg: RouteLeg }): ReactElement {
   );
 }
 
-export function PlanDetails({ storedPlan }: { storedPlan: StoredPlan }): ReactElement {
+interface PlanDetailsProps {
+  storedPlan: StoredPlan;
+  onLoopToStart: () => void;
+}
+
+export function PlanDetails({ storedPlan, onLoopToStart }: PlanDetailsProps): ReactElement {
   const { settings } = useSettings();
   const { plan, legs } = storedPlan;
   const isAccepted = plan.issues.length === 0;
+  // Streets can put home beyond the target when the straight line does not, as across a river.
+  const isHomeTooFar =
+    plan.issues.includes('too-long') && !isAtHome(plan.outbound.geometry[0], plan.home);
 
   return (
     <>
@@ -60,7 +68,8 @@ export function PlanDetails({ storedPlan }: { storedPlan: StoredPlan }): ReactEl
       {!isAccepted && (
         <Banner
           icon="alert-outline"
-          title="The closest match here."
+          title={isHomeTooFar ? 'Home is far.' : 'The closest match here.'}
+          action={isHomeTooFar ? { label: 'Loop from here', onPress: onLoopToStart } : undefined}
           detail={describeIssues(storedPlan, settings)}
         />
       )}

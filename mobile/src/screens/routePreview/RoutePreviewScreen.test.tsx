@@ -72,6 +72,17 @@ describe('planning', () => {
     expect(screen.getByText(/steps short of your goal/)).toBeOnTheScreen();
   });
 
+  it('offers a loop back to the start when the streets make the way home too long', async () => {
+    const services = await renderHome({ position: NEARBY_POINT });
+    const { requestRoute } = services.router;
+    services.router.requestRoute = ({ from, to, avoid }) =>
+      requestRoute({ from, to, via: avoid && DISTANT_POINT });
+
+    await pressControl('Start Dynamic Walk');
+
+    expect(getButton('Loop from here')).toBeOnTheScreen();
+  });
+
   it('reads the starting step count at Start', async () => {
     const services = await renderRoutePreview();
     await setDeviceState(services, { todaySteps: 6080 });

@@ -134,7 +134,10 @@ export function PlanSheet({
           )}
         </>
       }>
-      <PlanDetails storedPlan={storedPlan} />
+      <PlanDetails
+        storedPlan={storedPlan}
+        onLoopToStart={() => generate({ isLoopToStart: true })}
+      />
     </Sheet>
   );
 }
