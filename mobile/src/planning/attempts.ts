@@ -56,7 +56,7 @@ export function createAttemptFactory(request: PlanRequest, random: () => number)
       return { ...attempt, aim, outboundLengthM: NO_LOOP_SCALE * outboundLengthM };
     }
     const isRadiusUsual = bestPlan !== undefined || attemptNumber <= USUAL_RADIUS_ATTEMPTS;
-    const bearingDeg = pickBearing(side, findReversingBearingDeg(bestPlan));
+    const bearingDeg = pickBearing(findReversingBearingDeg(bestPlan));
     return {
       ...attempt,
       aim: movePoint(start, isRadiusUsual ? radiusM : fallbackRadiusM, bearingDeg),

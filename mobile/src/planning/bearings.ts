@@ -1,6 +1,5 @@
 import { isCovered } from '../coverage/coverageIndex';
 import { createRuler } from '../lib/geometry';
-import type { ReturnSide } from './strategies';
 import { DETOUR_FACTOR, OUTBOUND_SHARE } from './thresholds';
 import type { PlanRequest, RecentWalk } from './types';
 
@@ -17,13 +16,13 @@ const MIN_HOME_DISTANCE_SHARE = 0.15;
 
 /** The shares of the target at which each sector is probed for walked streets. */
 const PROBE_RADIUS_SHARES = [0.1, 0.125, 0.15, 0.175, 0.2, 0.225, 0.25, 0.275, 0.3];
-/** A loop spans this many sectors from its bearing towards the return side, and a few behind. */
-const LOOP_SECTORS_AHEAD = 10;
-const LOOP_SECTORS_BEHIND = 3;
+/** A bearing is judged by the probes of this many sectors to either side. */
+const PROBE_SPREAD_SECTORS = 4;
 /** A bearing's weight is divided by e for each such share of its probes that were walked. */
-const COVERAGE_DECAY_SHARE = 0.05;
+const COVERAGE_DECAY_SHARE = 0.08;
 
-export type BearingPicker = (side: ReturnSide, preferredDeg?: number) => number;
+/** With `preferredDeg`, draws near that bearing if it is not excluded. */
+type BearingPicker = (preferredDeg?: number) => number;
 
 function measureAngleDeg(firstDeg: number, secondDeg: number): number {
   const differenceDeg = Math.abs(firstDeg - secondDeg) % 360;
@@ -93,13 +92,13 @@ export function createBearingPicker(request: PlanRequest, random: () => number):
   );
   const triedBearings: number[] = [];
 
-  const getNoveltyWeight = (bearingDeg: number, side: ReturnSide) => {
+  const getNoveltyWeight = (bearingDeg: number) => {
     const sector = allBearings.indexOf(bearingDeg) + SECTOR_COUNT;
     let shareSum = 0;
-    for (let step = -LOOP_SECTORS_BEHIND; step <= LOOP_SECTORS_AHEAD; step++) {
-      shareSum += walkedShares[(sector + side * step) % SECTOR_COUNT];
+    for (let step = -PROBE_SPREAD_SECTORS; step <= PROBE_SPREAD_SECTORS; step++) {
+      shareSum += walkedShares[(sector + step) % SECTOR_COUNT];
     }
-    const walkedShare = shareSum / (LOOP_SECTORS_BEHIND + 1 + LOOP_SECTORS_AHEAD);
+    const walkedShare = shareSum / (2 * PROBE_SPREAD_SECTORS + 1);
     return Math.exp(-walkedShare / COVERAGE_DECAY_SHARE);
   };
   const getSeparationWeight = (bearingDeg: number) => {
@@ -107,7 +106,7 @@ export function createBearingPicker(request: PlanRequest, random: () => number):
     return (Math.min(RETRY_SEPARATION_DEG, ...anglesDeg) / RETRY_SEPARATION_DEG) ** 4;
   };
 
-  return (side, preferredDeg) => {
+  return preferredDeg => {
     const options = narrowBearings(
       bearings,
       bearingDeg =>
@@ -115,7 +114,7 @@ export function createBearingPicker(request: PlanRequest, random: () => number):
         measureAngleDeg(bearingDeg, preferredDeg) <= PREFERRED_BEARING_MARGIN_DEG,
     );
     const weights = options.map(
-      bearingDeg => getNoveltyWeight(bearingDeg, side) * getSeparationWeight(bearingDeg),
+      bearingDeg => getNoveltyWeight(bearingDeg) * getSeparationWeight(bearingDeg),
     );
     const bearingDeg = pickWeighted(options, weights, random);
     triedBearings.push(bearingDeg);

@@ -9,7 +9,7 @@ const TIER = { onTarget: 0, accepted: 1, borderline: 2, reversed: 3, rejected: 4
 /** Penalties, in percentage points of overlap. A short walk misses the goal, so it costs most. */
 const SHORTFALL_PCT_WEIGHT = 4;
 const EXCESS_PCT_WEIGHT = 2.5;
-const WALKED_PCT_WEIGHT = 1;
+const WALKED_PCT_WEIGHT = 2;
 const BESIDE_M_WEIGHT = 0.04;
 const STEPS_PER_KM_WEIGHT = 0.5;
 const SPUR_PENALTY = 8;
@@ -22,7 +22,7 @@ const OVERLAP_MARGIN_PCT = 1;
 
 /** Past any of these limits, the remaining attempts look for a better plan. */
 const SUFFICIENT_OVERLAP_PCT = 20;
-const SUFFICIENT_NEW_STREETS_PCT = 85;
+const SUFFICIENT_NEW_STREETS_PCT = 95;
 const SUFFICIENT_BESIDE_M = 50;
 const SUFFICIENT_BESIDE_SHARE = 0.01;
 

@@ -1,4 +1,4 @@
-import { createRuler, measureBearingDeg, measureLengthM } from '../lib/geometry';
+import { createRuler, measureBearingDeg } from '../lib/geometry';
 import type { LonLat, Route, RouteStep } from '../lib/types';
 import { estimateDurationS } from './target';
 
@@ -28,7 +28,7 @@ export function listVertexOffsetsM(line: LonLat[]): number[] {
 /** Derives the distances and the duration from `geometry`. */
 function buildRoute(geometry: LonLat[], steps: Array<Omit<RouteStep, 'distanceM'>>): Route {
   const offsetsM = listVertexOffsetsM(geometry);
-  const distanceM = measureLengthM(geometry);
+  const distanceM = offsetsM[offsetsM.length - 1];
   return {
     geometry,
     distanceM,

@@ -17,6 +17,12 @@ import type { PlanRequest, WalkPlan } from './types';
 
 /** Enough to measure the share of new streets to about a percentage point, at any length. */
 const NEW_STREETS_SAMPLE_COUNT = 120;
+/**
+ * Bounds the time of one selection when no pair is good, and so none rules the others out: only the
+ * pairs of the best lengths, up to this total, are measured. It is six pairs of 8,000 steps.
+ */
+const MAX_MEASURED_DISTANCE_M = 36_000;
+const MIN_MEASURED_PAIR_COUNT = 6;
 
 export interface AttemptRoutes {
   strategy: RouteStrategy;
@@ -78,7 +84,8 @@ export function selectBestCandidate(
       pairing,
       lengthRating: rateLength(pairing.distanceM / request.targetDistanceM, pairing.hasSpur),
     }))
-    .sort((a, b) => compareRatings(a.lengthRating, b.lengthRating));
+    .sort((a, b) => compareRatings(a.lengthRating, b.lengthRating))
+    .slice(0, Math.max(MIN_MEASURED_PAIR_COUNT, MAX_MEASURED_DISTANCE_M / request.targetDistanceM));
 
   let best = previousBest;
   const beatsBest = (rating: Rating) => !best || compareRatings(rating, best) < 0;
