@@ -1,4 +1,4 @@
-import type { RouteRequest, RouteResponse, RoutingClient } from '../src/api/routingClient';
+import type { RouteRequest, RouteResponse } from '../src/api/routingClient';
 import { createRuler, measureBearingDeg, measureLengthM, movePoint } from '../src/lib/geometry';
 import type { LonLat, Route, RouteStep } from '../src/lib/types';
 import { estimateDurationS } from '../src/planning/target';
@@ -58,8 +58,4 @@ export function answerRouteRequest(request: RouteRequest): RouteResponse {
     createDetour(request, via, minLengthM + (spreadM * index) / ALTERNATIVE_COUNT),
   );
   return { ...route, alternatives };
-}
-
-export function createSyntheticRouter(): RoutingClient {
-  return { requestRoute: async request => answerRouteRequest(request) };
 }
