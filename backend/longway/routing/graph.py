@@ -94,22 +94,25 @@ def index_samples(edges: Edges, points: Points, network_lengths_m: Floats) -> Sa
     )
 
 
-def build_graph(edges: Edges) -> StreetGraph:
-    edges = split_parallel_edges(edges)
-    positions = edges.positions
-    projection = Projection(positions[edges.first_points].mean(axis=0))
-    points = projection.project(positions).astype(np.complex64)
-
-    segment_lengths_m = measure_segments(positions)
+def measure_edges(edges: Edges, points: Points) -> tuple[Floats, Floats]:
+    """Return the length of each edge and the heading of each arc."""
+    segment_lengths_m = measure_segments(edges.positions)
     # Any gap between edges keeps the running distance increasing, as interpolation requires.
     segment_lengths_m[edges.last_points[:-1]] = 1.0
     distances_m = accumulate_lengths(segment_lengths_m)
-    lengths_m = distances_m[edges.last_points] - distances_m[edges.first_points]
+    lengths_m: Floats = distances_m[edges.last_points] - distances_m[edges.first_points]
+    return lengths_m, measure_headings(edges, points, distances_m)
+
+
+def build_graph(edges: Edges) -> StreetGraph:
+    edges = split_parallel_edges(edges)
+    projection = Projection(edges.positions[edges.first_points].mean(axis=0))
+    points = projection.project(edges.positions).astype(np.complex64)
+    lengths_m, headings_deg = measure_edges(edges, points)
     costs_m = compute_edge_costs(edges, lengths_m)
 
     arc_points = np.column_stack([edges.first_points, edges.last_points]).ravel()
     arc_junctions = np.unique(edges.node_keys[arc_points], return_inverse=True)[1]
-    headings_deg = measure_headings(edges, points, distances_m)
     continuations = find_continuations(edges, arc_junctions, headings_deg)
     topology = build_topology(
         arc_junctions, points[arc_points], continuations.obvious, costs_m, lengths_m
