@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Button } from '../Button';
@@ -33,9 +34,12 @@ export function Dialog({
   onCancel,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  // In points: on iOS, Paper resolves a percentage against a wrapper of the dialog's own height.
+  const maxHeight = useSafeAreaFrame().height - top - bottom - 2 * SPACING.lg;
   return (
     <Portal>
-      <PaperDialog visible={isVisible} onDismiss={onCancel} style={styles.dialog}>
+      <PaperDialog visible={isVisible} onDismiss={onCancel} style={[styles.dialog, { maxHeight }]}>
         <View role="alertdialog" aria-label={title} style={styles.layout}>
           <ScrollView
             style={styles.scrollView}
@@ -61,7 +65,6 @@ export function Dialog({
 
 const useStyles = createThemedStyles(colors => ({
   dialog: {
-    maxHeight: '92%',
     borderRadius: RADII.sheet,
     borderWidth: 1,
     borderColor: colors.overlayBorder,
