@@ -2,11 +2,7 @@ import { readCheckpoint } from '../guidance/checkpoint';
 import { measureDistanceM, toLonLat } from '../lib/geometry';
 import { snapToRange, STRIDE_RANGE_M } from '../lib/settingRanges';
 import type { TrackPoint, Walk } from '../lib/types';
-
-export interface StrideSample {
-  distanceM: number;
-  stepCount: number;
-}
+import { countWalkSteps } from './statistics';
 
 /** The number of most recent samples that the offer is based on. */
 export const MAX_STRIDE_SAMPLE_COUNT = 5;
@@ -42,19 +38,20 @@ export function hasGoodTrack(walk: Walk, track: TrackPoint[]): boolean {
 }
 
 /**
- * The distance that the ended walk's steps account for, or null if its track is not good. The
- * health store lags, so this is the distance at which the step count last rose.
+ * The ended walk's distance per step, or null if it is no good sample. The health store lags, so
+ * only the distance up to the last rise of the step count is used. Later steps may be indoor ones.
  */
-export function getStrideDistanceM(walk: Walk, track: TrackPoint[]): number | null {
+export function measureStrideM(walk: Walk, track: TrackPoint[]): number | null {
   const distanceM = readCheckpoint(walk)?.stepLag.reportedDistanceM ?? walk.actualDistanceM;
-  return hasGoodTrack(walk, track) ? distanceM : null;
+  const strideM = distanceM / countWalkSteps(walk);
+  const isPlausible = strideM >= STRIDE_RANGE_M.min && strideM <= STRIDE_RANGE_M.max;
+  return isPlausible && distanceM >= MIN_TRACK_LENGTH_M && hasGoodTrack(walk, track)
+    ? strideM
+    : null;
 }
 
 /** The measured stride, or null if there are too few samples or it agrees with `currentStrideM`. */
-export function getStrideOfferM(samples: StrideSample[], currentStrideM: number): number | null {
-  const stridesM = samples
-    .map(({ distanceM, stepCount }) => distanceM / stepCount)
-    .filter(strideM => strideM >= STRIDE_RANGE_M.min && strideM <= STRIDE_RANGE_M.max);
+export function getStrideOfferM(stridesM: number[], currentStrideM: number): number | null {
   if (stridesM.length < MIN_STRIDE_SAMPLE_COUNT) {
     return null;
   }

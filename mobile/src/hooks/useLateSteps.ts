@@ -6,17 +6,14 @@ import type { Walk } from '../lib/types';
 import { readSteps, STEP_REFRESH_INTERVAL_MS } from '../session/readSteps';
 
 /** Polls the health store, and stores the steps that reach it after `walk` has ended. */
-export function useLateSteps(
-  walk: Walk | undefined,
-  isEnabled: boolean,
-): { hasSaveError: boolean } {
+export function useLateSteps(walk: Walk): { hasSaveError: boolean } {
   const { steps } = useServices();
   const { walks } = useRepositories();
   const queryClient = useQueryClient();
 
   async function syncLateSteps(): Promise<boolean> {
     const reading = await readSteps(steps);
-    const result = walk && reading && applyLateSteps(walk, reading, Date.now());
+    const result = reading && applyLateSteps(walk, reading, Date.now());
     if (!result) {
       return false;
     }
@@ -26,12 +23,9 @@ export function useLateSteps(
   }
 
   const { isError } = useQuery({
-    queryKey: ['lateSteps', walk?.id],
+    queryKey: ['lateSteps', walk.id],
     queryFn: syncLateSteps,
-    enabled: isEnabled && walk !== undefined,
     refetchInterval: STEP_REFRESH_INTERVAL_MS,
-    networkMode: 'always',
-    retry: false,
     gcTime: 0,
   });
   return { hasSaveError: isError };

@@ -1,4 +1,3 @@
-import type { StrideSample } from '../history/stride';
 import type { SqlDatabase, SqlStatement, SqlValue } from './sqlDatabase';
 import type { HistoryEntry, HistoryRepository } from './types';
 
@@ -70,18 +69,18 @@ export function createHistoryRepository(database: SqlDatabase): HistoryRepositor
       };
     },
 
-    listStrideSamples(limit) {
+    async listStrideSamples(limit) {
       // The unary plus keeps the query on walks_by_start, which needs no sort.
-      return database.query<StrideSample>(
-        `SELECT strideDistanceM AS distanceM, endSteps - startSteps AS stepCount
-        FROM ${ENDED_WALKS} WHERE +status = 'completed' AND strideDistanceM IS NOT NULL
-        ${NEWEST_FIRST} LIMIT ?`,
+      const rows = await database.query<{ strideM: number }>(
+        `SELECT strideM FROM ${ENDED_WALKS}
+        WHERE +status = 'completed' AND strideM IS NOT NULL ${NEWEST_FIRST} LIMIT ?`,
         [limit],
       );
+      return rows.map(row => row.strideM);
     },
 
     discardStrideSamples() {
-      return database.batch([['UPDATE walk_results SET strideDistanceM = NULL']]);
+      return database.batch([['UPDATE walk_results SET strideM = NULL']]);
     },
   };
 }

@@ -63,7 +63,7 @@ const INITIAL_SCHEMA: Migration = [
   `CREATE TABLE walk_results (
     walkId TEXT PRIMARY KEY NOT NULL REFERENCES walks (id) ON DELETE CASCADE,
     startDay INTEGER NOT NULL,
-    strideDistanceM REAL,
+    strideM REAL,
     thumbnail TEXT NOT NULL
   )`,
   `CREATE TABLE walk_coverage (

@@ -1,7 +1,6 @@
 import type { CoverageIndex } from '../coverage/coverageIndex';
 import type { WalkedPath } from '../coverage/trackMatching';
 import type { DayRun } from '../history/statistics';
-import type { StrideSample } from '../history/stride';
 import type { Thumbnail } from '../history/thumbnail';
 import type { LegPair, LonLat, RouteLeg, Settings, TrackPoint, Walk } from '../lib/types';
 
@@ -71,7 +70,7 @@ export interface HistoryRepository {
   listSince(since: string): Promise<HistoryEntry[]>;
   getOverview(weekStart: string): Promise<HistoryOverview>;
   /** Completed walks with a good track. */
-  listStrideSamples(limit: number): Promise<StrideSample[]>;
+  listStrideSamples(limit: number): Promise<number[]>;
   /** Excludes every stored walk from later stride offers. */
   discardStrideSamples(): Promise<void>;
 }

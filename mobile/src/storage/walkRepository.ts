@@ -1,6 +1,6 @@
 import { matchTrack } from '../coverage/trackMatching';
 import { getDayNumber } from '../history/statistics';
-import { getStrideDistanceM } from '../history/stride';
+import { measureStrideM } from '../history/stride';
 import { createThumbnail } from '../history/thumbnail';
 import type { RouteLeg, TrackPoint, Walk } from '../lib/types';
 import { prepareCoverageDelete, prepareCoverageInsert } from './coverageRepository';
@@ -89,13 +89,8 @@ async function saveEndedWalk(database: SqlDatabase, update: WalkUpdate): Promise
   await database.batch([
     ...buildWalkUpdate({ ...update, walk: { ...walk, newDistanceM } }),
     [
-      'INSERT INTO walk_results (walkId, startDay, strideDistanceM, thumbnail) VALUES (?, ?, ?, ?)',
-      [
-        walk.id,
-        getDayNumber(startedAt),
-        getStrideDistanceM(walk, track),
-        JSON.stringify(thumbnail),
-      ],
+      'INSERT INTO walk_results (walkId, startDay, strideM, thumbnail) VALUES (?, ?, ?, ?)',
+      [walk.id, getDayNumber(startedAt), measureStrideM(walk, track), JSON.stringify(thumbnail)],
     ],
     ...coverage.statements,
     REFRESH_TOTALS,
@@ -136,11 +131,6 @@ export function createWalkRepository(database: SqlDatabase, enqueue: EnqueueTask
     saveLateSteps(walkId, { endSteps, status }) {
       return write([
         ['UPDATE walks SET endSteps = ?, status = ? WHERE id = ?', [endSteps, status, walkId]],
-        [
-          `UPDATE walk_results SET strideDistanceM = (SELECT actualDistanceM FROM walks WHERE id = walkId)
-          WHERE walkId = ? AND strideDistanceM IS NOT NULL`,
-          [walkId],
-        ],
         REFRESH_TOTALS,
       ]);
     },

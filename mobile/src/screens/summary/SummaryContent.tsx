@@ -69,7 +69,7 @@ export function ReadOnlySummary({ summary, onClose }: SummaryProps): ReactElemen
 /** The summary of the walk that has just ended. */
 export function EditableSummary({ summary, onClose }: SummaryProps): ReactElement {
   const { walk } = summary;
-  const lateSteps = useLateSteps(walk, true);
+  const lateSteps = useLateSteps(walk);
   const draft = useNoteDraft(walk);
   const [isEditing, setIsEditing] = useState(false);
   const isLargeText = useIsLargeText();
