@@ -9,15 +9,15 @@ export async function acquireFix(
   timeoutMs: number,
 ): Promise<LocationFix | null> {
   let latestFix: LocationFix | null = null;
-  let finish = (): void => {};
+  let stopWaiting = (): void => {};
   const finished = new Promise<void>(resolve => {
-    finish = resolve;
+    stopWaiting = resolve;
   });
-  const timer = setTimeout(finish, timeoutMs);
+  const timer = setTimeout(stopWaiting, timeoutMs);
   const unsubscribe = location.watch(fix => {
     latestFix = fix;
     if (fix.accuracyM <= SUFFICIENT_ACCURACY_M) {
-      finish();
+      stopWaiting();
     }
   });
 

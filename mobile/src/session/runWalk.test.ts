@@ -73,6 +73,14 @@ describe('the location problem', () => {
     },
   );
 
+  it('is avoided by asking again when "Allow Once" has expired', async () => {
+    const driver = await startSession();
+    driver.device.setState({ isForeground: false, locationPermission: 'undetermined' });
+    driver.device.setState({ isForeground: true });
+    await driver.walk('0,0 20,0');
+    expect(driver.getView().locationProblem).toBeNull();
+  });
+
   it('clears when the permission is granted again', async () => {
     const driver = await startSession();
     driver.device.setState({ locationPermission: 'denied' });

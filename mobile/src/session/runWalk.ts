@@ -1,3 +1,4 @@
+import { ensurePermission } from '../device/ensurePermission';
 import type { LocationPermission, Unsubscribe } from '../device/types';
 import { listCues } from '../guidance/cues';
 import type { GuidanceState } from '../guidance/guidanceState';
@@ -105,6 +106,12 @@ export function runWalk(
     refreshPermission();
   }
 
+  /** "Allow Once" expires while the app is in the background, and only a new prompt renews it. */
+  async function renewPermission(): Promise<void> {
+    permission = await ensurePermission(services.location).catch(() => permission);
+    dispatch({ type: 'tick' });
+  }
+
   function handleConnectivity(isOnline: boolean): void {
     store.setState({ isOnline });
     dispatch({ type: 'connectivity', isOnline });
@@ -113,7 +120,8 @@ export function runWalk(
   function handleLifecycle(isForeground: boolean): void {
     dispatch({ type: 'interrupt' });
     if (isForeground) {
-      refreshDeviceState();
+      refreshSteps();
+      renewPermission();
     } else {
       writer.flush();
     }
@@ -145,7 +153,8 @@ export function runWalk(
     ),
   ];
   services.connectivity.isOnline().then(handleConnectivity);
-  refreshDeviceState();
+  refreshSteps();
+  renewPermission();
 
   return {
     dispatch,

@@ -111,6 +111,15 @@ describe('Start', () => {
     expect(services.device.getState().events).toEqual([{ kind: 'settings', page: 'location' }]);
   });
 
+  it('asks for Precise Location when access is approximate', async () => {
+    const services = await renderHome({ locationPermission: 'approximate' });
+    const requestPermission = jest.spyOn(services.location, 'requestPermission');
+
+    await pressControl('Start Dynamic Walk');
+
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   it('clears the offline message when the connection returns', async () => {
     const services = await renderHome({ isOnline: false });
     await pressControl('Start Dynamic Walk');

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { ensurePermission } from '../../device/ensurePermission';
 
 type StartBlocker = 'offline' | 'denied' | 'approximate';
 
@@ -27,7 +26,10 @@ export function useStartCheck(): StartCheck {
     if (!(await connectivity.isOnline())) {
       return 'offline';
     }
-    const permission = await ensurePermission(location);
+    // With approximate access, the request asks for Precise Location for this walk.
+    const state = await location.permissionState();
+    const canPrompt = state === 'undetermined' || state === 'approximate';
+    const permission = canPrompt ? await location.requestPermission() : state;
     if (permission === 'granted') {
       return null;
     }

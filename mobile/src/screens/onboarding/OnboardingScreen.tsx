@@ -30,7 +30,9 @@ export function OnboardingScreen(): ReactElement {
     runOnJS: true,
     activeOffsetX: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
     onDeactivate: ({ translationX }) => {
-      if (translationX < -SWIPE_DISTANCE) {
+      // Only its button leads on from a permission page, so that the system prompt is not skipped.
+      const isPermissionPage = page === 'steps' || page === 'location';
+      if (translationX < -SWIPE_DISTANCE && !isPermissionPage) {
         pager.showNextPage();
       } else if (translationX > SWIPE_DISTANCE) {
         pager.showPreviousPage();
