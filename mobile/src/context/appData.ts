@@ -67,8 +67,12 @@ export async function loadAppData(services: Services): Promise<AppData> {
     async deleteAllData() {
       await keyValueStore.clear();
       preferencesStore.reset(DEFAULT_PREFERENCES);
-      await repositories.deleteAllData();
-      settingsStore.reset(DEFAULT_SETTINGS);
+      try {
+        await repositories.deleteAllData();
+      } finally {
+        // Compacting the file can fail after the rows are gone.
+        settingsStore.reset((await repositories.settings.find()) ?? DEFAULT_SETTINGS);
+      }
     },
   };
 }

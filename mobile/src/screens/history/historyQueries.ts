@@ -79,7 +79,7 @@ export function useDeleteWalk(): UseMutationResult<void, Error, string> {
   const showMessage = useSnackbar();
   return useMutation({
     mutationFn: walkId => walks.deleteById(walkId),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['walks'] }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: ['walks'] }),
     onError: () =>
       showMessage('The walk could not be deleted. Free up some storage and try again.'),
   });

@@ -21,7 +21,7 @@ export function RoutePreviewScreen({
   const showMessage = useSnackbar();
   const insets = useSafeAreaInsets();
   const routePlan = useRoutePlan(targetSteps);
-  const { storedPlan, problem, isGenerating, generate } = routePlan;
+  const { storedPlan, problem, isGenerating, generateRoute } = routePlan;
   const [sheetHeight, setSheetHeight] = useState(0);
   const [isStarting, setIsStarting] = useState(false);
 
@@ -58,7 +58,7 @@ export function RoutePreviewScreen({
           {storedPlan && (
             <StrategyButton
               strategy={routePlan.strategy}
-              onRegenerate={strategy => generate({ strategy })}
+              onRegenerate={strategy => generateRoute({ strategy })}
             />
           )}
         </View>
@@ -75,7 +75,7 @@ export function RoutePreviewScreen({
       {!storedPlan && problem && (
         <ProblemSheet
           problem={problem}
-          onGenerate={generate}
+          onGenerate={generateRoute}
           onChangeHome={() => navigation.replace('HomePicker')}
           onCancel={navigation.goBack}
           onHeightChange={setSheetHeight}

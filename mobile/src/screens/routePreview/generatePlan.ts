@@ -29,6 +29,7 @@ export type PlanProblem =
   | { kind: 'offline' | 'storage' | 'home-not-covered' }
   | { kind: 'start-not-covered'; start: LonLat }
   | { kind: 'far-from-home'; start: LonLat; distanceM: number }
+  | { kind: 'unexpected'; cause: Error }
   | { kind: 'limit'; waitMinutes: number };
 
 export interface PlanOptions {
@@ -65,7 +66,7 @@ function toProblem(error: RoutingError, start: LonLat, home: LonLat): PlanProble
   return { kind: error.kind === 'aborted' ? 'unreachable' : error.kind };
 }
 
-/** Plans a walk and stores it as the planned walk. Rejects only when storage fails. */
+/** Plans a walk and stores it as the planned walk. */
 export async function generatePlan(
   { targetSteps, strategy, isLoopToStart, replacedPlan }: PlanOptions,
   { services, repositories, settings, signal }: PlanDependencies,
@@ -111,8 +112,12 @@ export async function generatePlan(
     nowMs: Date.now(),
     createId: nanoid,
   });
-  if (!signal.aborted) {
-    await repositories.walks.savePlanned(planned, replacedPlan && planned.walk.createdAt);
+  try {
+    if (!signal.aborted) {
+      await repositories.walks.savePlanned(planned, replacedPlan && planned.walk.createdAt);
+    }
+  } catch {
+    return { kind: 'storage' };
   }
   return { ...planned, plan };
 }

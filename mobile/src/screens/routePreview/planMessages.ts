@@ -64,6 +64,12 @@ export function describeProblem(problem: PlanProblem, units: Units): StatusMessa
         title: `That’s ${MAX_REGENERATIONS} new routes this hour`,
         message: `Wait ${formatQuantity(problem.waitMinutes, 'minute')} for another.`,
       };
+    case 'unexpected':
+      return {
+        icon: 'alert-outline',
+        title: 'Planning stopped',
+        message: `Try again, or restart Longway if it keeps happening. (${problem.cause.message})`,
+      };
     case 'storage':
       return {
         icon: 'database-alert-outline',

@@ -44,7 +44,7 @@ export function GeneratingSheet({
 
 interface ProblemSheetProps extends SheetProps {
   problem: PlanProblem;
-  onGenerate: RoutePlan['generate'];
+  onGenerate: RoutePlan['generateRoute'];
   onChangeHome: () => void;
   onCancel: () => void;
 }
@@ -93,7 +93,7 @@ interface PlanSheetProps extends SheetProps {
 
 export function PlanSheet({
   storedPlan,
-  routePlan: { problem, isGenerating, remainingRegenerations, generate },
+  routePlan: { problem, isGenerating, remainingRegenerations, generateRoute },
   isStarting,
   onStart,
   onHeightChange,
@@ -116,7 +116,7 @@ export function PlanSheet({
               label="Regenerate"
               isLoading={isGenerating}
               isDisabled={isStarting}
-              onPress={() => generate()}
+              onPress={() => generateRoute()}
             />
             <Button
               icon="walk"
@@ -136,7 +136,7 @@ export function PlanSheet({
       }>
       <PlanDetails
         storedPlan={storedPlan}
-        onLoopToStart={() => generate({ isLoopToStart: true })}
+        onLoopToStart={() => !isStarting && generateRoute({ isLoopToStart: true })}
       />
     </Sheet>
   );

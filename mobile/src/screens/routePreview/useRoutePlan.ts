@@ -22,7 +22,7 @@ export interface RoutePlan {
   strategy: StrategyChoice;
   remainingRegenerations: number | undefined;
   /** Plans again, with `changes` applied to this and all later plans of the screen. */
-  generate(changes?: Partial<Pick<PlanOptions, 'strategy' | 'isLoopToStart'>>): void;
+  generateRoute(changes?: Partial<Pick<PlanOptions, 'strategy' | 'isLoopToStart'>>): void;
 }
 
 /** Plans on mount. Unmounting aborts the request and deletes the plan unless it was started. */
@@ -43,7 +43,7 @@ export function useRoutePlan(targetSteps: number): RoutePlan {
     refetchInterval: ALLOWANCE_REFRESH_MS,
   });
 
-  async function generate(changes: Partial<PlanOptions> = {}): Promise<void> {
+  async function generateRoute(changes: Partial<PlanOptions> = {}): Promise<void> {
     activeRequest.current?.abort();
     activeRequest.current = new AbortController();
     const { signal } = activeRequest.current;
@@ -54,7 +54,7 @@ export function useRoutePlan(targetSteps: number): RoutePlan {
     const result = await generatePlan(
       { ...options, ...changes, replacedPlan: storedPlan?.plan },
       { services, repositories, settings, signal },
-    ).catch((): PlanProblem => ({ kind: 'storage' }));
+    ).catch((cause: Error): PlanProblem => ({ kind: 'unexpected', cause }));
     if (signal.aborted) {
       return;
     }
@@ -67,7 +67,7 @@ export function useRoutePlan(targetSteps: number): RoutePlan {
     allowance.refetch();
   }
 
-  const generateFirstPlan = useEffectEvent(generate);
+  const generateFirstPlan = useEffectEvent(generateRoute);
   useEffect(() => {
     generateFirstPlan();
     return () => {
@@ -84,6 +84,6 @@ export function useRoutePlan(targetSteps: number): RoutePlan {
     isGenerating,
     strategy: options.strategy,
     remainingRegenerations: allowance.data?.remainingCount,
-    generate,
+    generateRoute,
   };
 }

@@ -16,10 +16,10 @@ export function DeleteDataCard(): ReactElement {
     setIsConfirming(false);
     try {
       await deleteAllData();
-      queryClient.clear();
     } catch {
       showMessage('Not everything could be deleted. Try again.');
     }
+    queryClient.clear();
   }
 
   return (
