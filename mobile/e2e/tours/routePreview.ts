@@ -5,6 +5,7 @@ import type { Tour } from './tour';
 
 const AWAY_FROM_HOME: LonLat = [13.2555, 53.5525];
 const BERLIN: LonLat = [13.405, 52.52];
+const DISTANT_SUBURB: LonLat = [13.3105, 53.553];
 
 export const tourRoutePlanning: Tour = async (preview, visit) => {
   await preview.skipOnboarding();
@@ -54,9 +55,10 @@ export const tourRouteErrors: Tour = async (preview, visit) => {
     await visit(`route-${routerFailure}`, expectedText);
   }
 
-  await preview.relaunch({ isRouterFake: false, position: BERLIN });
+  await preview.relaunch({ isRouterFake: false, position: DISTANT_SUBURB });
   await preview.press('Start Dynamic Walk');
   await visit('route-far-from-home', 'Far from home');
+  await preview.setState({ position: BERLIN });
   await preview.press('Loop from here');
   await visit('route-start-outside-coverage', 'Off the map');
 };
